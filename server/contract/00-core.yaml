@@ -1,0 +1,163 @@
+openapi: 3.0.3
+info:
+  title: Pitchlight API
+  version: 1.0.0
+  description: |
+    A resource is returned bare. A list is `{ items, nextCursor }` with keyset pagination.
+    An error is RFC 9457 problem details with a stable `code`.
+    Calendar dates are in Asia/Seoul. `maxLength` counts Unicode code points.
+servers:
+  - url: /
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      tags: [System]
+      summary: Report whether the database responds
+      security: []
+      responses:
+        '200':
+          description: The database responds.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: { type: string, enum: [ok] }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /support-contact:
+    get:
+      operationId: getSupportContact
+      tags: [System]
+      summary: Get the operator's support contact
+      security: []
+      responses:
+        '200':
+          description: The contact. `email` is null when the operator has set none.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [email]
+                properties:
+                  email: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/settings:
+    get:
+      operationId: getAuthorizationSettings
+      tags: [Account]
+      summary: Get what the app needs to start the OpenID Connect code flow
+      security: []
+      responses:
+        '200':
+          description: The identity provider's settings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuthorizationSettings' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/session:
+    post:
+      operationId: createSession
+      tags: [Account]
+      summary: Redeem an authorization code for a session token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AuthorizationResult' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteSession
+      tags: [Account]
+      summary: Revoke the session token, its push token and its sockets
+      security: [{ member: [] }]
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+components:
+  securitySchemes:
+    member:
+      type: http
+      scheme: bearer
+      description: The token from `POST /auth/session`.
+    moderator:
+      type: http
+      scheme: bearer
+      description: The token of a user with the moderator role.
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 1000 }
+    Limit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 100, default: 20 }
+  responses:
+    Problem:
+      description: An error.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+  schemas:
+    Id:
+      type: string
+      description: A lowercase UUID.
+      pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+
+    NextCursor:
+      type: string
+      nullable: true
+      description: Null on the last page.
+
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { type: string, description: A key of the catalogue in `src/errors.js`. }
+        detail: { type: string }
+        retryAfterSeconds: { type: integer }
+
+    AuthorizationSettings:
+      type: object
+      required: [authorizationEndpoint, clientId]
+      properties:
+        authorizationEndpoint: { type: string }
+        clientId: { type: string }
+
+    AuthorizationResult:
+      type: object
+      additionalProperties: false
+      required: [code, codeVerifier, redirectUri, nonce]
+      properties:
+        code: { type: string, minLength: 1, maxLength: 4096 }
+        codeVerifier: { type: string, minLength: 43, maxLength: 128 }
+        redirectUri: { type: string, format: uri, maxLength: 500 }
+        nonce: { type: string, minLength: 1, maxLength: 200 }
+        issuer: { type: string, maxLength: 500, description: The redirect's `iss` parameter. }
+
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }

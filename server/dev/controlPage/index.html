@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Pitchlight dev controls</title>

@@ -1,0 +1,11 @@
+import { Router } from 'express';
+
+export function createCampsiteRouter({ campsiteService }) {
+  const router = Router();
+
+  router.get('/campsites/:id', async (request, response) => {
+    response.json(await campsiteService.getCampsite(request.params.id));
+  });
+
+  return router;
+}

@@ -1,0 +1,3 @@
+export async function startChatSocketServer() {
+  return { async stopChatSocketServer() {} };
+}

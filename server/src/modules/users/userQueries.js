@@ -1,0 +1,31 @@
+export async function upsertUser(database, { authProviderId, createdAt }) {
+  const [row] = await database('users')
+    .insert({ authProviderId, createdAt })
+    .onConflict('authProviderId')
+    .merge(['authProviderId'])
+    .returning('*');
+  return row;
+}
+
+export function findUser(database, userId) {
+  return database('users').where({ id: userId, deletedAt: null }).first();
+}
+
+export function findUserByNickname(database, nickname) {
+  return database('users')
+    .whereRaw('lower(nickname) = lower(?)', [nickname])
+    .where({ deletedAt: null })
+    .first();
+}
+
+export function listAuthors(database, userIds) {
+  return database('users')
+    .select('id', 'nickname')
+    .whereIn('id', userIds)
+    .where({ deletedAt: null });
+}
+
+export async function updateUser(database, userId, changes) {
+  const [row] = await database('users').where({ id: userId }).update(changes).returning('*');
+  return row;
+}

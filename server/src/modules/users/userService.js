@@ -1,0 +1,66 @@
+import { compact, uniq } from 'lodash-es';
+import { ApiError } from '../../errors.js';
+import { normalizeNickname } from './nicknameRules.js';
+import * as userQueries from './userQueries.js';
+
+function toUser(row) {
+  return {
+    id: row.id,
+    nickname: row.nickname,
+    role: row.role,
+    hasAcceptedRules: row.rulesAcceptedAt !== null,
+    isSuspended: row.suspendedAt !== null,
+    vacancyAlertsOn: row.vacancyAlertsOn,
+    openingAlertsOn: row.openingAlertsOn,
+    nightAlertsOn: row.nightAlertsOn,
+    createdAt: row.createdAt,
+  };
+}
+
+export function createUserService({ database, clock }) {
+  return {
+    async findOrCreateUser(authProviderId) {
+      const createdAt = clock.getCurrentTime();
+      return toUser(await userQueries.upsertUser(database, { authProviderId, createdAt }));
+    },
+
+    /** Returns null for a deleted user. */
+    async findUser(userId) {
+      const row = await userQueries.findUser(database, userId);
+      return row ? toUser(row) : null;
+    },
+
+    async findUserByNickname(nickname) {
+      const row = await userQueries.findUserByNickname(database, nickname.normalize('NFC'));
+      return row ? toUser(row) : null;
+    },
+
+    /** Returns a Map of `{ id, nickname }`. Deleted users and null ids have no entry. */
+    async getAuthorsById(userIds, transaction = database) {
+      const authors = await userQueries.listAuthors(transaction, uniq(compact(userIds)));
+      return new Map(authors.map((author) => [author.id, author]));
+    },
+
+    async updateProfile(userId, { nickname, hasAcceptedRules, ...alertSettings }) {
+      const changes = { ...alertSettings };
+      if (nickname !== undefined) changes.nickname = normalizeNickname(nickname);
+      if (hasAcceptedRules) changes.rulesAcceptedAt = clock.getCurrentTime();
+
+      try {
+        return toUser(await userQueries.updateUser(database, userId, changes));
+      } catch (error) {
+        if (error.constraint !== 'users_nickname_unique') throw error;
+        throw new ApiError('nickname_taken', `nickname "${changes.nickname}" is in use`);
+      }
+    },
+
+    async setRole(userId, role) {
+      return toUser(await userQueries.updateUser(database, userId, { role }));
+    },
+
+    async setSuspended(transaction, userId, isSuspended) {
+      const suspendedAt = isSuspended ? clock.getCurrentTime() : null;
+      await userQueries.updateUser(transaction, userId, { suspendedAt });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createWeatherMapService() {
+  return { async refreshGrid() {} };
+}
