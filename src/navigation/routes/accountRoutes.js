@@ -1,0 +1,3 @@
+import SignInScreen from '../../screens/SignInScreen';
+
+export const accountRoutes = [{ name: 'SignIn', component: SignInScreen }];

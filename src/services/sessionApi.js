@@ -1,0 +1,34 @@
+import { baseApi } from './baseApi';
+
+/** @import { AuthorizationResult, UserChanges } from './apiTypes' */
+
+export const sessionApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getAuthorizationSettings: build.query({
+      query: () => ({ url: '/auth/settings' }),
+    }),
+    createSession: build.mutation({
+      /** @param {AuthorizationResult} data */
+      query: (data) => ({ method: 'POST', url: '/auth/session', data }),
+    }),
+    deleteSession: build.mutation({
+      query: () => ({ method: 'DELETE', url: '/auth/session' }),
+    }),
+    getCurrentUser: build.query({
+      query: () => ({ url: '/me' }),
+    }),
+    updateCurrentUser: build.mutation({
+      /** @param {UserChanges} data */
+      query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      invalidatesTags: (user, _error, changes) => (user && changes.nickname ? ['UserContent'] : []),
+    }),
+  }),
+});
+
+export const {
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useGetCurrentUserQuery,
+  useLazyGetAuthorizationSettingsQuery,
+  useUpdateCurrentUserMutation,
+} = sessionApi;

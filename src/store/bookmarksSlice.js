@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const bookmarksSlice = createSlice({ name: 'bookmarks', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const checklistsSlice = createSlice({ name: 'checklists', initialState: {}, reducers: {} });

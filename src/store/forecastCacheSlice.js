@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const forecastCacheSlice = createSlice({
+  name: 'forecastCache',
+  initialState: {},
+  reducers: {},
+});
