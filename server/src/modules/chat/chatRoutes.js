@@ -1,5 +1,18 @@
 import { Router } from 'express';
+import { requireMember } from '../../middleware/authentication.js';
 
-export function createChatRouter() {
-  return Router();
+export function createChatRouter({ chatService }) {
+  const router = Router();
+
+  router.get('/campsites/:id/messages', async (request, response) => {
+    const options = { ...request.query, viewerId: request.user?.id };
+    response.json(await chatService.listMessages(request.params.id, options));
+  });
+
+  router.delete('/messages/:id', requireMember, async (request, response) => {
+    await chatService.deleteMessage(request.user.id, request.params.id);
+    response.status(204).end();
+  });
+
+  return router;
 }

@@ -1,0 +1,54 @@
+import { pick } from 'lodash-es';
+
+const MESSAGE_FIELDS = [
+  'id',
+  'campsiteId',
+  'clientMessageId',
+  'sequence',
+  'revision',
+  'hidden',
+  'deleted',
+  'sentAt',
+];
+
+function toAuthor(id, nickname) {
+  return id ? { id, nickname } : null;
+}
+
+function toQuote(row) {
+  return {
+    id: row.replyToId,
+    author: toAuthor(row.quoteAuthorId, row.quoteAuthorNickname),
+    text: row.quoteHidden ? null : row.quoteText,
+    sequence: row.quoteSequence,
+    revision: row.quoteRevision,
+    hidden: row.quoteHidden,
+    deleted: row.quoteDeleted,
+  };
+}
+
+/** Every response and frame is built here, so hidden text is withheld in one place. */
+export function toChatMessage(row) {
+  return {
+    ...pick(row, MESSAGE_FIELDS),
+    userId: row.authorId,
+    author: toAuthor(row.authorId, row.authorNickname),
+    text: row.hidden ? null : row.text,
+    replyTo: row.replyToId ? toQuote(row) : null,
+  };
+}
+
+export function toModerationTarget(row) {
+  return {
+    id: row.id,
+    authorId: row.userId,
+    title: null,
+    text: row.text,
+    photos: [],
+    isHidden: row.hidden,
+    createdAt: row.sentAt,
+    campsiteId: row.campsiteId,
+    postId: null,
+    context: row.context,
+  };
+}
