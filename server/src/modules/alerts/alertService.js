@@ -1,3 +1,11 @@
+import * as alertQueries from './alertQueries.js';
+import { discardUnsentNotifications } from './notificationQueries.js';
+
 export function createAlertService() {
-  return {};
+  return {
+    async cancelUserAlerts(transaction, userId) {
+      const alertIds = await alertQueries.cancelAlerts(transaction, { userId });
+      await discardUnsentNotifications(transaction, alertIds);
+    },
+  };
 }

@@ -1,5 +1,17 @@
 import { Router } from 'express';
+import { requireModerator } from '../../middleware/authentication.js';
 
-export function createBookingFeedRouter() {
-  return Router();
+export function createBookingFeedRouter({ bookingFeedService }) {
+  const router = Router();
+
+  router.get('/campsites/:id/booking-feeds', requireModerator, async (request, response) => {
+    response.json({ items: await bookingFeedService.listFeeds(request.params.id) });
+  });
+
+  router.put('/campsites/:id/booking-feeds', requireModerator, async (request, response) => {
+    const items = await bookingFeedService.replaceFeeds(request.params.id, request.body.items);
+    response.json({ items });
+  });
+
+  return router;
 }

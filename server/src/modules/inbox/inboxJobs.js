@@ -1,3 +1,9 @@
-export function createInboxJobs() {
-  return [];
+export function createInboxJobs({ inboxService }) {
+  return [
+    {
+      name: 'delete_old_inbox_items',
+      schedule: '33 18 * * *',
+      runJob: () => inboxService.deleteOldItems(),
+    },
+  ];
 }

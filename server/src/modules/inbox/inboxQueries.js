@@ -1,0 +1,37 @@
+function selectVisibleItems(database, userId) {
+  const blockOfActor = database('blocks')
+    .where({ blockerId: userId })
+    .whereRaw('blocked_id = inbox_items.actor_id');
+  return database('inboxItems').where({ userId }).whereNotExists(blockOfActor);
+}
+
+export async function insertItems(database, items) {
+  await database('inboxItems').insert(items);
+}
+
+export function listItems(database, userId, { beforeSequenceNumber, limit }) {
+  const query = selectVisibleItems(database, userId).orderBy('sequenceNumber', 'desc').limit(limit);
+  if (beforeSequenceNumber !== undefined) query.where('sequenceNumber', '<', beforeSequenceNumber);
+  return query;
+}
+
+export async function countUnreadItems(database, userId) {
+  const [{ count }] = await selectVisibleItems(database, userId).where({ isRead: false }).count();
+  return count;
+}
+
+export async function markItemsRead(database, conditions) {
+  await database('inboxItems')
+    .where({ ...conditions, isRead: false })
+    .update({ isRead: true });
+}
+
+export async function deleteContentItems(database, { postIds = [], commentIds = [] }) {
+  await database('inboxItems')
+    .whereRaw('post_id = any(?) or comment_id = any(?)', [postIds, commentIds])
+    .delete();
+}
+
+export async function deleteItemsBefore(database, time) {
+  await database('inboxItems').where('createdAt', '<', time).delete();
+}
