@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { colors } from '../../styles/tokens';
+import { formatPeriod, formatWholeWindSpeed } from '../../utils/weatherLabels';
+import { getMaxValue, listStrongWindPeriods } from '../../utils/weatherRules';
+import Notice from '../common/Notice';
+
+/** Summarizes the periods of strong gusts in `hourlyForecasts`. Renders nothing without one. */
+export default function StrongWindNotice({ hourlyForecasts }) {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime();
+  const [firstPeriod, ...laterPeriods] = listStrongWindPeriods(hourlyForecasts).map((hours) => ({
+    period: formatPeriod(hours, currentTime),
+    speed: formatWholeWindSpeed(getMaxValue(hours, 'windGust')),
+  }));
+  if (!firstPeriod) return null;
+
+  const lines = [
+    t('weather.strongWind.message', firstPeriod),
+    ...laterPeriods.map((period) => t('weather.strongWind.laterPeriod', period)),
+  ];
+  return (
+    <Notice
+      role="alert"
+      icon="warning"
+      tint={colors.danger}
+      title={t('weather.strongWind.title', firstPeriod)}
+      message={lines.join('\n')}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { colors, MIN_TOUCH_SIZE } from '../../styles/tokens';
+import { formatTimestamp } from '../../utils/seoulTime';
+import AppText from '../common/AppText';
+import ScalePressable from '../common/ScalePressable';
+
+export const WINDY_URL = 'https://www.windy.com';
+
+/** The link and the sentence that Windy's terms require, with the time of the data when given. */
+export default function WindyAttribution({ fetchedAt, style }) {
+  const { t } = useTranslation();
+  const openWebPage = useOpenWebPage();
+  const currentTime = useCurrentTime();
+
+  return (
+    <ScalePressable
+      role="link"
+      pressedScale={0.98}
+      onPress={() => openWebPage(WINDY_URL)}
+      style={[styles.link, style]}
+    >
+      <AppText variant="caption" color={colors.secondaryText}>
+        <AppText variant="caption" weight="bold">
+          {t('weather.attribution.source')}
+        </AppText>
+        {Boolean(fetchedAt) &&
+          ` · ${t('weather.attribution.updated', { time: formatTimestamp(fetchedAt, currentTime) })}`}
+      </AppText>
+      <AppText variant="badge" weight="medium" color={colors.secondaryText}>
+        {t('weather.attribution.notice')}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});
