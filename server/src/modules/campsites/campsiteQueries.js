@@ -1,3 +1,8 @@
+import { chunk } from 'lodash-es';
+import { SUMMARY_COLUMNS } from './campsiteResources.js';
+
+const UPSERT_BATCH_SIZE = 200;
+
 function toRow({ socialLinks, ...fields }) {
   // pg would serialize an array as a PostgreSQL array, not as JSON.
   return { ...fields, socialLinks: socialLinks && JSON.stringify(socialLinks) };
@@ -7,8 +12,19 @@ export function findCampsite(database, campsiteId) {
   return database('campsites').where({ id: campsiteId }).first();
 }
 
+export function lockCampsite(transaction, campsiteId) {
+  return findCampsite(transaction, campsiteId).forNoKeyUpdate();
+}
+
+export function lockCampsitesBySourceIds(transaction, sourceIds) {
+  return transaction('campsites')
+    .whereRaw('source_id = any(?)', [sourceIds])
+    .orderBy('id')
+    .forNoKeyUpdate();
+}
+
 export function listCampsitesByIds(database, campsiteIds) {
-  return database('campsites').whereRaw('id = any(?)', [campsiteIds]);
+  return database('campsites').select(SUMMARY_COLUMNS).whereRaw('id = any(?)', [campsiteIds]);
 }
 
 export function listCampsiteLocations(database) {
@@ -17,8 +33,8 @@ export function listCampsiteLocations(database) {
     .orderBy('id');
 }
 
-export function getCatalogueStatistics(database) {
-  return database('campsites').count({ rowCount: '*' }).max({ lastUpdatedAt: 'updatedAt' }).first();
+export function findCatalogue(database) {
+  return database('campsiteCatalogue').first('version');
 }
 
 export async function insertCampsite(database, fields) {
@@ -32,4 +48,11 @@ export async function updateCampsite(database, campsiteId, changes) {
     .update(toRow(changes))
     .returning('*');
   return row;
+}
+
+/** Inserts `rows`, or updates their columns where the `sourceId` exists. */
+export async function upsertImportedCampsites(transaction, rows) {
+  for (const batch of chunk(rows, UPSERT_BATCH_SIZE)) {
+    await transaction('campsites').insert(batch).onConflict('sourceId').merge();
+  }
 }

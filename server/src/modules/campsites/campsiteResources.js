@@ -1,5 +1,5 @@
-import { romanize } from 'es-hangul';
 import { capitalize, memoize, pick } from 'lodash-es';
+import { romanizeText } from './romanization.js';
 
 const SUMMARY_FIELDS = [
   'id',
@@ -26,9 +26,12 @@ const DETAIL_FIELDS = [
   'updatedAt',
 ];
 
+/** The columns that toCampsiteSummary reads. */
+export const SUMMARY_COLUMNS = [...SUMMARY_FIELDS, 'isClosed', 'closedUntil'];
+
 /** 가평군 becomes Gapyeong. A two-syllable name such as 중구 keeps its suffix. */
 const romanizeDistrict = memoize((district) =>
-  capitalize(romanize(district.replace(/(?<=..)[시군구]$/, ''))),
+  capitalize(romanizeText(district.replace(/(?<=..)[시군구]$/, ''))),
 );
 
 /** `currentDate` is the Seoul date; a closure ends after `closedUntil`. */
@@ -40,6 +43,18 @@ export function toCampsiteSummary(row, currentDate) {
   };
 }
 
+export function toCampsiteSearchResult(row, currentDate) {
+  return {
+    ...toCampsiteSummary(row, currentDate),
+    distanceKm: row.distanceKm ?? null,
+    isImported: row.sourceId !== null,
+  };
+}
+
 export function toCampsite(row, currentDate) {
-  return { ...toCampsiteSummary(row, currentDate), ...pick(row, DETAIL_FIELDS) };
+  return {
+    ...toCampsiteSummary(row, currentDate),
+    ...pick(row, DETAIL_FIELDS),
+    isImported: row.sourceId !== null,
+  };
 }

@@ -3,6 +3,10 @@ import { Router } from 'express';
 export function createCampsiteRouter({ campsiteService }) {
   const router = Router();
 
+  router.get('/campsites', async (request, response) => {
+    response.json(await campsiteService.searchCampsites(request.query));
+  });
+
   router.get('/campsites/:id', async (request, response) => {
     response.json(await campsiteService.getCampsite(request.params.id));
   });

@@ -1,22 +1,31 @@
-import { compact, union } from 'lodash-es';
+import { compact, isUndefined, omitBy, union } from 'lodash-es';
 import { ApiError } from '../../errors.js';
 import { getSeoulDate } from '../../utils/seoulTime.js';
+import { importGoCampingRecords } from './campsiteImport.js';
 import * as campsiteQueries from './campsiteQueries.js';
-import { toCampsite, toCampsiteSummary } from './campsiteResources.js';
+import { toCampsite, toCampsiteSearchResult, toCampsiteSummary } from './campsiteResources.js';
+import { searchCampsiteRows } from './campsiteSearch.js';
+import { createSearchColumns } from './searchRules.js';
+
+function assertFound(row, campsiteId) {
+  if (!row) throw new ApiError('campsite_not_found', `No campsite has id ${campsiteId}`);
+}
 
 export function createCampsiteService({ database, clock }) {
   const getCurrentDate = () => getSeoulDate(clock.getCurrentTime());
 
-  async function getCampsiteRow(transaction, campsiteId) {
-    const row = await campsiteQueries.findCampsite(transaction, campsiteId);
-    if (!row) throw new ApiError('campsite_not_found', `No campsite has id ${campsiteId}`);
-    return row;
-  }
-
   return {
     /** Throws `campsite_not_found`. */
     async getCampsite(campsiteId, transaction = database) {
-      return toCampsite(await getCampsiteRow(transaction, campsiteId), getCurrentDate());
+      const row = await campsiteQueries.findCampsite(transaction, campsiteId);
+      assertFound(row, campsiteId);
+      return toCampsite(row, getCurrentDate());
+    },
+
+    async searchCampsites(parameters) {
+      const page = await searchCampsiteRows(database, parameters);
+      const currentDate = getCurrentDate();
+      return { ...page, items: page.items.map((row) => toCampsiteSearchResult(row, currentDate)) };
     },
 
     /** Returns a Map of CampsiteSummary. Unknown and null ids have no entry. */
@@ -33,25 +42,38 @@ export function createCampsiteService({ database, clock }) {
 
     /** Returns a string that changes whenever a campsite is added or updated. */
     async getCatalogueVersion() {
-      const { rowCount, lastUpdatedAt } = await campsiteQueries.getCatalogueStatistics(database);
-      return `${rowCount}-${Number(lastUpdatedAt)}`;
+      const catalogue = await campsiteQueries.findCatalogue(database);
+      return catalogue?.version ?? 'empty';
     },
 
     async createCampsite(transaction, fields) {
-      const updatedAt = clock.getCurrentTime();
-      const row = await campsiteQueries.insertCampsite(transaction, { ...fields, updatedAt });
+      const row = await campsiteQueries.insertCampsite(transaction, {
+        ...fields,
+        ...createSearchColumns(fields),
+        updatedAt: clock.getCurrentTime(),
+      });
       return toCampsite(row, getCurrentDate());
     },
 
     /** Applies a moderator's `changes` and records their names, so that imports keep them. */
     async editCampsite(transaction, campsiteId, changes) {
-      const { editedFields } = await getCampsiteRow(transaction, campsiteId);
+      const currentRow = await campsiteQueries.lockCampsite(transaction, campsiteId);
+      assertFound(currentRow, campsiteId);
+      const changedFields = omitBy(changes, isUndefined);
       const row = await campsiteQueries.updateCampsite(transaction, campsiteId, {
-        ...changes,
-        editedFields: union(editedFields, Object.keys(changes)),
+        ...changedFields,
+        ...createSearchColumns({ ...currentRow, ...changedFields }),
+        editedFields: union(currentRow.editedFields, Object.keys(changedFields)),
         updatedAt: clock.getCurrentTime(),
       });
       return toCampsite(row, getCurrentDate());
+    },
+
+    /** Returns `{ addedCount, updatedCount, unchangedCount, skippedRecords }`. */
+    importCampsites(goCampingRecords) {
+      return database.transaction((transaction) =>
+        importGoCampingRecords(transaction, goCampingRecords, clock.getCurrentTime()),
+      );
     },
   };
 }
