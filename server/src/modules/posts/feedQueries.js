@@ -1,0 +1,59 @@
+import { isUndefined, omitBy } from 'lodash-es';
+import { selectPostSummaries } from './postQueries.js';
+import { createTsquery } from './postSearch.js';
+
+function applyFilters(builder, filters) {
+  const { viewerId, kind, topic, campsiteId, maxCookMinutes, query, isOwn } = filters;
+  builder.where(omitBy({ kind, topic, campsiteId }, isUndefined));
+  builder.where(isOwn ? { userId: viewerId } : { hidden: false });
+  if (maxCookMinutes) builder.where('cookMinutes', '<=', maxCookMinutes);
+  if (query?.trim()) builder.whereRaw('search_vector @@ ?::tsquery', [createTsquery(query)]);
+  if (viewerId) {
+    builder.whereRaw(
+      'not exists (select from blocks where blocker_id = ? and blocked_id = posts.user_id)',
+      [viewerId],
+    );
+  }
+}
+
+/** Returns summaries with their `sequenceNumber`, newest first, after the sort key `after`. */
+export function listLatestPosts(database, filters, { after, limit }) {
+  const posts = selectPostSummaries(database, filters.viewerId)
+    .select('sequenceNumber')
+    .modify(applyFilters, filters)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit);
+  return after ? posts.whereRaw('sequence_number < ?', after) : posts;
+}
+
+/** The net number of likes that each post has gained since `:rankedAt`. */
+const LIKE_CHANGES_JOIN = `
+  left join (
+    select post_id,
+      count(*) filter (where created_at > :rankedAt)
+        - count(*) filter (where removed_at > :rankedAt) as like_change
+    from post_likes
+    where created_at > :rankedAt or removed_at > :rankedAt
+    group by post_id
+  ) like_changes on post_id = posts.id`;
+const SCORE = 'like_count - coalesce(like_change, 0)';
+
+/**
+ * Returns the summaries of the posts created from `periodStart` to `rankedAt`, with their
+ * `sequenceNumber` and `score`. The score is the like count at `rankedAt`.
+ */
+export function listPopularPosts(database, filters, { periodStart, rankedAt, after, limit }) {
+  const ranking = database('posts')
+    .select('id', database.raw(`${SCORE} as score`))
+    .joinRaw(LIKE_CHANGES_JOIN, { rankedAt })
+    .modify(applyFilters, filters)
+    .whereBetween('createdAt', [periodStart, rankedAt])
+    .orderByRaw('score desc, sequence_number desc')
+    .limit(limit);
+  if (after) ranking.whereRaw(`(${SCORE}, sequence_number) < (?, ?)`, after);
+
+  return selectPostSummaries(database, filters.viewerId)
+    .select('score', 'sequenceNumber')
+    .join(ranking.as('ranking'), 'ranking.id', 'posts.id')
+    .orderByRaw('score desc, sequence_number desc');
+}

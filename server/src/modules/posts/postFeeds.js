@@ -1,0 +1,52 @@
+import { createPage, decodeCursor } from '../../database/pagination.js';
+import { addDuration } from '../../utils/seoulTime.js';
+import * as feedQueries from './feedQueries.js';
+
+const POPULAR_PERIOD_DAYS = 7;
+
+/** The list operations of postService. A page takes one query for posts and one for photos. */
+export function createPostFeeds({ database, clock, photoService, campsiteService }) {
+  async function getLatestPage(filters, cursor, limit) {
+    const after = decodeCursor(cursor, ['integer']);
+    const rows = await feedQueries.listLatestPosts(database, filters, { after, limit: limit + 1 });
+    return createPage(rows, limit, (row) => [row.sequenceNumber]);
+  }
+
+  /** The cursor carries the time of page 1, so that later likes move no post across pages. */
+  async function getPopularPage(filters, cursor, limit) {
+    const sortKey = decodeCursor(cursor, ['timestamp', 'integer', 'integer']);
+    const rankedAt = sortKey ? new Date(sortKey[0]) : clock.getCurrentTime();
+    const rows = await feedQueries.listPopularPosts(database, filters, {
+      periodStart: addDuration(rankedAt, { days: -POPULAR_PERIOD_DAYS }),
+      rankedAt,
+      after: sortKey?.slice(1),
+      limit: limit + 1,
+    });
+    return createPage(rows, limit, (row) => [rankedAt, row.score, row.sequenceNumber]);
+  }
+
+  async function listPosts({ sort, cursor, limit, ...filters }) {
+    const getPage = sort === 'popular' ? getPopularPage : getLatestPage;
+    const { items: rows, nextCursor } = await getPage(filters, cursor, limit);
+    const postIds = rows.map((row) => row.id);
+    const photosByPostId = await photoService.getPhotosByOwnerId('post', postIds);
+    const items = rows.map(({ score, sequenceNumber, ...summary }) => ({
+      ...summary,
+      photos: photosByPostId.get(summary.id) ?? [],
+    }));
+    return { items, nextCursor };
+  }
+
+  return {
+    listPosts,
+
+    listOwnPosts(userId, { cursor, limit }) {
+      return listPosts({ viewerId: userId, isOwn: true, cursor, limit });
+    },
+
+    async listCampsitePosts(campsiteId, { viewerId, cursor, limit }) {
+      await campsiteService.getCampsite(campsiteId);
+      return listPosts({ campsiteId, viewerId, cursor, limit });
+    },
+  };
+}

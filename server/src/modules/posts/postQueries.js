@@ -1,0 +1,93 @@
+import { createSearchLexemes } from './postSearch.js';
+
+const EXCERPT_LENGTH = 140;
+
+/** The fields of a PostSummary except `photos`. The parameter is the viewer's id. */
+const SUMMARY_COLUMNS = `
+  posts.id, kind, topic, title, left(body, ${EXCERPT_LENGTH}) as excerpt, servings, cook_minutes,
+  like_count, comment_count, hidden, created_at, edited_at,
+  (select json_build_object('id', id, 'nickname', nickname) from users
+    where id = posts.user_id and deleted_at is null) as author,
+  (select json_build_object('id', id, 'name', name) from campsites
+    where id = posts.campsite_id) as campsite,
+  (select count(*) > 0 from post_likes
+    where post_id = posts.id and user_id = ? and removed_at is null) as is_liked`;
+
+function toRow(database, content) {
+  const searchVector = database.raw('array_to_tsvector(?::text[])', [createSearchLexemes(content)]);
+  return { ...content, searchVector };
+}
+
+export function selectPostSummaries(database, viewerId = null) {
+  return database('posts').select(database.raw(SUMMARY_COLUMNS, [viewerId]));
+}
+
+/** Only its author can read a hidden post. */
+function filterReadablePost(builder, postId, viewerId = null) {
+  builder.where({ id: postId }).whereRaw('(not hidden or user_id = ?)', [viewerId]);
+}
+
+export function findReadablePost(database, postId, viewerId) {
+  return selectPostSummaries(database, viewerId)
+    .modify(filterReadablePost, postId, viewerId)
+    .first('body', 'ingredients');
+}
+
+export async function isPostReadable(database, postId, viewerId) {
+  return Boolean(await database('posts').modify(filterReadablePost, postId, viewerId).first('id'));
+}
+
+/** Locks in id order, so that two transactions cannot deadlock on the same posts. */
+export function lockPosts(transaction, postIds) {
+  return transaction('posts')
+    .select('id', 'userId', 'kind', 'title', 'likeCount', 'hidden')
+    .whereIn('id', postIds)
+    .orderBy('id')
+    .forNoKeyUpdate();
+}
+
+export function listPostIds(database, conditions) {
+  return database('posts').where(conditions).pluck('id');
+}
+
+export function listPostsByIds(database, postIds) {
+  return database('posts')
+    .select('id', 'userId', 'title', 'body', 'ingredients', 'hidden', 'createdAt', 'campsiteId')
+    .whereIn('id', postIds);
+}
+
+/** Returns the new id, or undefined when the user already has a post with the idempotency key. */
+export async function insertPost(database, fields) {
+  const [row] = await database('posts')
+    .insert(toRow(database, fields))
+    .onConflict(['userId', 'idempotencyKey'])
+    .ignore()
+    .returning('id');
+  return row?.id;
+}
+
+export async function updatePost(database, postId, changes) {
+  await database('posts').where({ id: postId }).update(changes);
+}
+
+export async function updatePostContent(database, postId, content) {
+  await updatePost(database, postId, toRow(database, content));
+}
+
+export async function deletePosts(database, postIds) {
+  await database('posts').whereIn('id', postIds).delete();
+}
+
+/** Returns the number of likes added: 0 when the user already likes the post. */
+export async function addLike(database, { postId, userId }, createdAt) {
+  const { rowCount } = await database('postLikes')
+    .insert({ postId, userId, createdAt })
+    .onConflict()
+    .ignore();
+  return rowCount;
+}
+
+/** Returns the number of likes removed: 0 when the user does not like the post. */
+export function removeLike(database, { postId, userId }, removedAt) {
+  return database('postLikes').where({ postId, userId, removedAt: null }).update({ removedAt });
+}
