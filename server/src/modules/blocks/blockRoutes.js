@@ -1,5 +1,22 @@
 import { Router } from 'express';
+import { requireMember } from '../../middleware/authentication.js';
 
-export function createBlockRouter() {
-  return Router();
+export function createBlockRouter({ blockService }) {
+  const router = Router();
+
+  router.get('/me/blocks', requireMember, async (request, response) => {
+    response.json({ items: await blockService.listBlockedUsers(request.user.id) });
+  });
+
+  router.put('/me/blocks/:id', requireMember, async (request, response) => {
+    await blockService.blockUser(request.user.id, request.params.id);
+    response.status(204).end();
+  });
+
+  router.delete('/me/blocks/:id', requireMember, async (request, response) => {
+    await blockService.unblockUser(request.user.id, request.params.id);
+    response.status(204).end();
+  });
+
+  return router;
 }

@@ -1,0 +1,38 @@
+import { baseApi } from './baseApi';
+
+/** @import { BlockedUser, NewReport } from './apiTypes' */
+
+const getBlockTags = (_result, error) => (error ? [] : ['BlockedUser', 'UserContent']);
+
+const reportsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['BlockedUser', 'Moderation'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      createReport: build.mutation({
+        /** @param {NewReport} data */
+        query: (data) => ({ method: 'POST', url: '/reports', data }),
+        invalidatesTags: ['Moderation'],
+      }),
+      listBlockedUsers: build.query({
+        query: () => ({ url: '/me/blocks' }),
+        /** @returns {BlockedUser[]} */
+        transformResponse: ({ items }) => items,
+        providesTags: ['BlockedUser'],
+      }),
+      blockUser: build.mutation({
+        query: (userId) => ({ method: 'PUT', url: `/me/blocks/${userId}` }),
+        invalidatesTags: getBlockTags,
+      }),
+      unblockUser: build.mutation({
+        query: (userId) => ({ method: 'DELETE', url: `/me/blocks/${userId}` }),
+        invalidatesTags: getBlockTags,
+      }),
+    }),
+  });
+
+export const {
+  useBlockUserMutation,
+  useCreateReportMutation,
+  useListBlockedUsersQuery,
+  useUnblockUserMutation,
+} = reportsApi;
