@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import round from 'lodash/round';
 import { i18n } from '../locales/i18n';
-import { formatSeoulTime, getSeoulDate } from './seoulTime';
+import { formatDayName, formatSeoulTime, getSeoulDate } from './seoulTime';
 import { getCompassPoint, isStrongGust, roundWindSpeed } from './weatherRules';
 
 const MISSING_VALUE_TEXT = '–';
@@ -25,6 +25,11 @@ export function formatTemperature(tempC) {
 /** Returns "NW", or an empty string without a direction. */
 export function formatWindDirection(windDirection) {
   return windDirection === null ? '' : i18n.t(`weather.compass.${getCompassPoint(windDirection)}`);
+}
+
+/** Returns "Today 14:00" or "Sat 15 May 14:00". */
+export function formatHour(time, currentTime) {
+  return `${formatDayName(time, currentTime, 'weekdayDayMonth')} ${formatSeoulTime(time, 'time')}`;
 }
 
 /** Returns "today", "tomorrow" or "Sun 16", for use inside a sentence. */
@@ -60,8 +65,8 @@ function describeValues(heading, windGust, entries) {
 }
 
 /** Returns a screen reader's text for a WeatherHour. */
-export function describeHour(hour, heading) {
-  return describeValues(heading, hour.windGust, [
+export function describeHour(hour, currentTime) {
+  return describeValues(formatHour(hour.time, currentTime), hour.windGust, [
     ['wind', hour.windSpeed, formatWindSpeed],
     ['direction', hour.windDirection, formatWindDirection],
     ['gust', hour.windGust, formatWindSpeed],
@@ -71,8 +76,8 @@ export function describeHour(hour, heading) {
 }
 
 /** Returns a screen reader's text for a WeatherDay. */
-export function describeDay(day, heading) {
-  return describeValues(heading, day.maxWindGust, [
+export function describeDay(day, currentTime) {
+  return describeValues(formatDayName(day.date, currentTime, 'fullDay'), day.maxWindGust, [
     ['maxGust', day.maxWindGust, formatWholeWindSpeed],
     ['rain', day.precipMm, formatPrecipitation],
     ['minTemperature', day.minTempC, formatTemperature],

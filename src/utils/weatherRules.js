@@ -1,8 +1,11 @@
+import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
 import round from 'lodash/round';
-import { getSeoulDate } from './seoulTime';
+import sumBy from 'lodash/sumBy';
+import { getSeoulDate, getSeoulHour } from './seoulTime';
 
-/** @import { Forecast, WeatherDay, WeatherHour } from '../services/apiTypes' */
+/** @import { Forecast, WeatherHour } from '../services/apiTypes' */
 
 export const STRONG_GUST_THRESHOLD_MPS = 14;
 export const PEG_WIND_THRESHOLD_MPS = 4;
@@ -11,6 +14,7 @@ export const TARP_WIND_THRESHOLD_MPS = 9;
 const HEAVY_RAIN_MM_PER_HOUR = 5;
 const HEAVY_RAIN_MM_PER_DAY = 30;
 const FLOOD_PRONE_LOCATION_TYPES = ['valley', 'river'];
+const MIN_TODAY_HOUR_COUNT = 11;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 
 /** Compares the value as displayed, with one decimal: 13.96 reads "14.0" and is strong. */
@@ -34,6 +38,10 @@ export function getCompassPoint(windDirection) {
 /** Returns the highest `fieldName` of `records`, or null when none has a value. */
 export function getMaxValue(records, fieldName) {
   return maxBy(records, fieldName)?.[fieldName] ?? null;
+}
+
+export function getMinValue(records, fieldName) {
+  return minBy(records, fieldName)?.[fieldName] ?? null;
 }
 
 /**
@@ -75,28 +83,41 @@ export function listHoursOnDate(hours, date) {
 }
 
 /**
- * Returns the days that have hourly records.
- * @param {Forecast} forecast
+ * Returns the rest of the first date in `hours`. In the evening it continues into the night.
+ * @param {WeatherHour[]} hours
  */
-export function listDetailedDays({ hourlyForecasts, dailyForecasts }) {
-  const lastDate = getSeoulDate(hourlyForecasts.at(-1).time);
-  return dailyForecasts.filter((day) => day.date <= lastDate);
+export function listTodayHours(hours) {
+  const remainingHourCount = 24 - getSeoulHour(hours[0].time);
+  return hours.slice(0, Math.max(remainingHourCount, MIN_TODAY_HOUR_COUNT));
 }
 
 /**
- * Returns the first detailed day with heavy rain, for a campsite beside running water only.
- * @param {Forecast} forecast
- * @returns {WeatherDay | undefined}
+ * Summarizes `hours` by date. Unlike `dailyForecasts`, the last day ends where the hours end, so
+ * a day card never shows a value that the chart and the table lack.
+ * @param {WeatherHour[]} hours
  */
-export function findFloodRiskDay(forecast, locationTypes) {
+export function summarizeDays(hours) {
+  const hoursByDate = groupBy(hours, (hour) => getSeoulDate(hour.time));
+  return Object.entries(hoursByDate).map(([date, dayHours]) => ({
+    date,
+    maxWindGust: getMaxValue(dayHours, 'windGust'),
+    precipMm: dayHours.some((hour) => hour.precipMm === null) ? null : sumBy(dayHours, 'precipMm'),
+    maxHourlyPrecipMm: getMaxValue(dayHours, 'precipMm'),
+    minTempC: getMinValue(dayHours, 'tempC'),
+    maxTempC: getMaxValue(dayHours, 'tempC'),
+  }));
+}
+
+/**
+ * Returns the first date with heavy rain, for a campsite beside running water only.
+ * @param {WeatherHour[]} hours
+ */
+export function findFloodRiskDate(hours, locationTypes) {
   if (!locationTypes.some((type) => FLOOD_PRONE_LOCATION_TYPES.includes(type))) return undefined;
-  return listDetailedDays(forecast).find((day) => {
-    const hours = listHoursOnDate(forecast.hourlyForecasts, day.date);
-    return (
-      day.precipMm >= HEAVY_RAIN_MM_PER_DAY ||
-      getMaxValue(hours, 'precipMm') >= HEAVY_RAIN_MM_PER_HOUR
-    );
-  });
+  return summarizeDays(hours).find(
+    (day) =>
+      day.precipMm >= HEAVY_RAIN_MM_PER_DAY || day.maxHourlyPrecipMm >= HEAVY_RAIN_MM_PER_HOUR,
+  )?.date;
 }
 
 /**
@@ -108,7 +129,7 @@ export function getRemainingForecast(forecast, currentHourMs) {
     (hour) => Date.parse(hour.time) >= currentHourMs,
   );
   if (hourlyForecasts.length === 0) return null;
-  const firstDate = getSeoulDate(hourlyForecasts[0].time);
-  const dailyForecasts = forecast.dailyForecasts.filter((day) => day.date >= firstDate);
-  return { ...forecast, hourlyForecasts, dailyForecasts };
+  const [firstDay] = summarizeDays(hourlyForecasts);
+  const laterDays = forecast.dailyForecasts.filter((day) => day.date > firstDay.date);
+  return { ...forecast, hourlyForecasts, dailyForecasts: [firstDay, ...laterDays] };
 }

@@ -5,14 +5,16 @@ import { formatPeriod, formatWholeWindSpeed } from '../../utils/weatherLabels';
 import { getMaxValue, listStrongWindPeriods } from '../../utils/weatherRules';
 import Notice from '../common/Notice';
 
-/** Summarizes the periods of strong gusts in `hourlyForecasts`. Renders nothing without one. */
-export default function StrongWindNotice({ hourlyForecasts }) {
+/** Summarizes the periods of strong gusts that start within `maxLeadHours`, if there are any. */
+export default function StrongWindNotice({ hourlyForecasts, maxLeadHours = Infinity }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
-  const [firstPeriod, ...laterPeriods] = listStrongWindPeriods(hourlyForecasts).map((hours) => ({
-    period: formatPeriod(hours, currentTime),
-    speed: formatWholeWindSpeed(getMaxValue(hours, 'windGust')),
-  }));
+  const [firstPeriod, ...laterPeriods] = listStrongWindPeriods(hourlyForecasts)
+    .filter(([firstHour]) => hourlyForecasts.indexOf(firstHour) < maxLeadHours)
+    .map((hours) => ({
+      period: formatPeriod(hours, currentTime),
+      speed: formatWholeWindSpeed(getMaxValue(hours, 'windGust')),
+    }));
   if (!firstPeriod) return null;
 
   const lines = [

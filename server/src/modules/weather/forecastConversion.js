@@ -1,4 +1,4 @@
-import { map, max, min, round, sortedLastIndexBy, sum, times } from 'lodash-es';
+import { map, max, min, sortedLastIndexBy, sum, times } from 'lodash-es';
 import { toSeoulDateTime } from '../../utils/seoulTime.js';
 
 export const HOUR_MS = 3_600_000;
@@ -8,7 +8,7 @@ const DAY_HOUR_COUNT = 24;
 const MISSING_STEP = { windU: null, windV: null, windGust: null, precipMm: null, tempC: null };
 
 function roundToTenth(value) {
-  return value === null ? null : round(value, 1);
+  return value === null ? null : Math.round(value * 10) / 10;
 }
 
 function getWindSpeed({ windU, windV }) {
@@ -27,8 +27,9 @@ function getHourlyPrecipMm(step, timeMs) {
   const hourIndex = STEP_HOUR_COUNT - (step.timeMs - timeMs) / HOUR_MS;
   if (hourIndex < 0) return null;
   // Differences of the rounded running total add up to the step's total; rounded thirds do not.
-  const getRunningTotal = (hourCount) => round((step.precipMm * hourCount) / STEP_HOUR_COUNT, 2);
-  return round(getRunningTotal(hourIndex + 1) - getRunningTotal(hourIndex), 2);
+  const getRunningHundredths = (hourCount) =>
+    Math.round((100 * step.precipMm * hourCount) / STEP_HOUR_COUNT);
+  return (getRunningHundredths(hourIndex + 1) - getRunningHundredths(hourIndex)) / 100;
 }
 
 function createWeatherHour(steps, timeMs) {
@@ -72,7 +73,9 @@ export function createHourlyForecasts(steps, startTime, hourCount) {
 
 /** Returns `dayCount` WeatherDay records for Seoul dates. The first starts at `startTime`. */
 export function createDailyForecasts(steps, startTime, dayCount) {
-  const startDateTime = toSeoulDateTime(startTime);
+  // Korea has no daylight saving time, and Luxon's arithmetic is far faster at a fixed offset.
+  const seoulDateTime = toSeoulDateTime(startTime);
+  const startDateTime = seoulDateTime.toUTC(seoulDateTime.offset);
   return times(dayCount, (index) => {
     const firstHour =
       index === 0 ? startDateTime : startDateTime.plus({ days: index }).startOf('day');
