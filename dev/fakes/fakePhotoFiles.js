@@ -1,1 +1,4 @@
-export const fakePhotoFiles = {};
+export const fakePhotoFiles = {
+  // In a browser, the image picker and the manipulator return `blob:` URLs.
+  readFile: async (uri) => (await fetch(uri)).arrayBuffer(),
+};
