@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { layout } from '../../styles/layout';
 import { colors, radii, spacing } from '../../styles/tokens';
 import AppText from './AppText';
+import FooterBar from './FooterBar';
 import IconButton from './IconButton';
 
 export const IsInSheetContext = createContext(false);
@@ -23,12 +24,14 @@ function Backdrop(props) {
   );
 }
 
-/** A modal bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
-export default function Sheet({ isOpen, onClose, title, children }) {
+/** A modal bottom sheet as tall as its content. Taller content scrolls, and `footer` stays in view. */
+export default function Sheet({ isOpen, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.lg;
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
@@ -65,7 +68,7 @@ export default function Sheet({ isOpen, onClose, title, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[layout.scrollContent, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[layout.scrollContent, { paddingBottom }]}
         >
           <View style={layout.row}>
             <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
@@ -76,6 +79,15 @@ export default function Sheet({ isOpen, onClose, title, children }) {
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
+      {/* The sheet measures only the scrolling content, so the footer overlaps its padding. */}
+      {footer && (
+        <View
+          style={{ marginTop: -footerHeight }}
+          onLayout={(event) => setFooterHeight(Math.round(event.nativeEvent.layout.height))}
+        >
+          <FooterBar>{footer}</FooterBar>
+        </View>
+      )}
     </BottomSheetModal>
   );
 }
