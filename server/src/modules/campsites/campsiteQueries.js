@@ -24,7 +24,11 @@ export function lockCampsitesBySourceIds(transaction, sourceIds) {
 }
 
 export function listCampsitesByIds(database, campsiteIds) {
-  return database('campsites').select(SUMMARY_COLUMNS).whereRaw('id = any(?)', [campsiteIds]);
+  return database('campsites').whereRaw('id = any(?)', [campsiteIds]);
+}
+
+export function listCampsiteSummariesByIds(database, campsiteIds) {
+  return listCampsitesByIds(database, campsiteIds).select(SUMMARY_COLUMNS);
 }
 
 export function listCampsiteLocations(database) {

@@ -28,9 +28,19 @@ export function createCampsiteService({ database, clock }) {
       return { ...page, items: page.items.map((row) => toCampsiteSearchResult(row, currentDate)) };
     },
 
+    /** Returns a Map of Campsite. Unknown ids have no entry. */
+    async getCampsitesById(campsiteIds, transaction = database) {
+      const rows = await campsiteQueries.listCampsitesByIds(transaction, campsiteIds);
+      const currentDate = getCurrentDate();
+      return new Map(rows.map((row) => [row.id, toCampsite(row, currentDate)]));
+    },
+
     /** Returns a Map of CampsiteSummary. Unknown and null ids have no entry. */
     async getCampsiteSummariesById(campsiteIds, transaction = database) {
-      const rows = await campsiteQueries.listCampsitesByIds(transaction, compact(campsiteIds));
+      const rows = await campsiteQueries.listCampsiteSummariesByIds(
+        transaction,
+        compact(campsiteIds),
+      );
       const currentDate = getCurrentDate();
       return new Map(rows.map((row) => [row.id, toCampsiteSummary(row, currentDate)]));
     },
