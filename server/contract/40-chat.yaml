@@ -123,7 +123,7 @@ components:
           properties:
             type: { type: string, enum: [report.create] }
             messageId: { $ref: '#/components/schemas/Id' }
-            reason: { type: string, minLength: 1, maxLength: 500 }
+            reason: { type: string, minLength: 1, maxLength: 200 }
         - type: object
           additionalProperties: false
           required: [type]
