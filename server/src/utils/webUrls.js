@@ -1,6 +1,8 @@
 import { find } from 'linkifyjs';
 
 const WEB_PROTOCOLS = ['http:', 'https:'];
+// In 네이버(naver.me/a)에서, linkifyjs would read the parenthesis and the particle as the path.
+const PARENTHESIZED_ADDRESS_PATTERN = /\(([^()]*\.[a-z]{2}[^()]*)\)/gi;
 
 function isWebUrl(url) {
   if (url === null || url.username || url.password) return false;
@@ -12,6 +14,7 @@ function isWebUrl(url) {
  * An address without a scheme gets `https:`.
  */
 export function parseWebUrl(text) {
-  const urls = find(text, 'url', { defaultProtocol: 'https' }).map(({ href }) => URL.parse(href));
-  return urls.find(isWebUrl)?.href ?? null;
+  const spacedText = text.replace(PARENTHESIZED_ADDRESS_PATTERN, ' $1 ');
+  const links = find(spacedText, 'url', { defaultProtocol: 'https' });
+  return links.map(({ href }) => URL.parse(href)).find(isWebUrl)?.href ?? null;
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AMENITY_ICONS } from '../../config/campsiteAttributes';
 import { layout } from '../../styles/layout';
 import { colors, spacing } from '../../styles/tokens';
 import { EMPTY_FILTERS, getAttributeLabel } from '../../utils/campsiteFilters';
@@ -10,7 +9,7 @@ import { formatCampsiteArea, joinLabels } from '../../utils/labels';
 import BookmarkButton from '../bookmarks/BookmarkButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
+import AmenityIcons from './AmenityIcons';
 import CampsiteImage from './CampsiteImage';
 import CampsitePills from './CampsitePills';
 
@@ -36,7 +35,7 @@ export default function CampsiteCard({ campsite, filters = EMPTY_FILTERS, onOpen
   }
 
   return (
-    <View>
+    <View testID="campsite-card">
       <Card
         aria-label={campsite.name}
         accessibilityHint={accessibilityHint}
@@ -54,23 +53,7 @@ export default function CampsiteCard({ campsite, filters = EMPTY_FILTERS, onOpen
             </AppText>
           </View>
           <CampsitePills campsite={campsite} filters={filters} maxCount={isNarrow ? 2 : 3} />
-          <View style={layout.compactRow}>
-            {campsite.amenities.map((amenity) => (
-              <Icon
-                key={amenity}
-                name={AMENITY_ICONS[amenity]}
-                size={15}
-                color={
-                  filters.amenities.includes(amenity) ? colors.accentBright : colors.secondaryText
-                }
-              />
-            ))}
-            {campsite.amenities.length === 0 && (
-              <AppText variant="caption" color={colors.secondaryText} style={layout.shrink}>
-                {t('campsite.noAmenities')}
-              </AppText>
-            )}
-          </View>
+          <AmenityIcons amenities={campsite.amenities} highlightedAmenities={filters.amenities} />
         </View>
       </Card>
       {/* A sibling of the card: a screen reader cannot reach a button inside another button. */}
