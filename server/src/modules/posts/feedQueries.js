@@ -2,12 +2,14 @@ import { isUndefined, omitBy } from 'lodash-es';
 import { selectPostSummaries } from './postQueries.js';
 import { createTsquery } from './postSearch.js';
 
+const SEARCH_SCAN_ROW_COUNT = 1000;
+
 function applyFilters(builder, filters) {
   const { viewerId, kind, topic, campsiteId, maxCookMinutes, query, isOwn } = filters;
   builder.where(omitBy({ kind, topic, campsiteId }, isUndefined));
   builder.where(isOwn ? { userId: viewerId } : { hidden: false });
   if (maxCookMinutes) builder.where('cookMinutes', '<=', maxCookMinutes);
-  if (query?.trim()) builder.whereRaw('search_vector @@ ?::tsquery', [createTsquery(query)]);
+  if (query) builder.whereRaw('search_vector @@ ?::tsquery', [createTsquery(query)]);
   if (viewerId) {
     builder.whereRaw(
       'not exists (select from blocks where blocker_id = ? and blocked_id = posts.user_id)',
@@ -24,6 +26,26 @@ export function listLatestPosts(database, filters, { after, limit }) {
     .orderBy('sequenceNumber', 'desc')
     .limit(limit);
   return after ? posts.whereRaw('sequence_number < ?', after) : posts;
+}
+
+/**
+ * Returns the result of listLatestPosts for `filters.query`. The planner overestimates the matches
+ * of a rare prefix and would scan the whole table in order. So the ordered scan is bounded, and a
+ * query that it cannot satisfy is rare enough for the GIN index.
+ */
+export async function searchLatestPosts(database, filters, { after, limit }) {
+  const scanStart =
+    after?.[0] ?? database('posts').where('kind', filters.kind).max('sequenceNumber');
+  const recentPosts = await listLatestPosts(database, filters, { after, limit }).whereRaw(
+    `sequence_number >= ? - ${SEARCH_SCAN_ROW_COUNT}`,
+    [scanStart],
+  );
+  if (recentPosts.length === limit) return recentPosts;
+
+  // No index provides the order of an expression, which rules out the ordered scan.
+  return listLatestPosts(database, filters, { after, limit })
+    .clearOrder()
+    .orderByRaw('sequence_number + 0 desc');
 }
 
 /** The net number of likes that each post has gained since `:rankedAt`. */

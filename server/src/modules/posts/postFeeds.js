@@ -4,11 +4,12 @@ import * as feedQueries from './feedQueries.js';
 
 const POPULAR_PERIOD_DAYS = 7;
 
-/** The list operations of postService. A page takes one query for posts and one for photos. */
+/** The list operations of postService. The number of queries does not depend on `limit`. */
 export function createPostFeeds({ database, clock, photoService, campsiteService }) {
   async function getLatestPage(filters, cursor, limit) {
     const after = decodeCursor(cursor, ['integer']);
-    const rows = await feedQueries.listLatestPosts(database, filters, { after, limit: limit + 1 });
+    const listRows = filters.query ? feedQueries.searchLatestPosts : feedQueries.listLatestPosts;
+    const rows = await listRows(database, filters, { after, limit: limit + 1 });
     return createPage(rows, limit, (row) => [row.sequenceNumber]);
   }
 
@@ -25,14 +26,15 @@ export function createPostFeeds({ database, clock, photoService, campsiteService
     return createPage(rows, limit, (row) => [rankedAt, row.score, row.sequenceNumber]);
   }
 
-  async function listPosts({ sort, cursor, limit, ...filters }) {
+  async function listPosts({ sort, cursor, limit, query, ...otherFilters }) {
+    const filters = { ...otherFilters, query: query?.trim() };
     const getPage = sort === 'popular' ? getPopularPage : getLatestPage;
     const { items: rows, nextCursor } = await getPage(filters, cursor, limit);
     const postIds = rows.map((row) => row.id);
     const photosByPostId = await photoService.getPhotosByOwnerId('post', postIds);
     const items = rows.map(({ score, sequenceNumber, ...summary }) => ({
       ...summary,
-      photos: photosByPostId.get(summary.id) ?? [],
+      photos: photosByPostId.get(summary.id),
     }));
     return { items, nextCursor };
   }

@@ -7,7 +7,7 @@ function createNotFoundError(postId) {
   return new ApiError('post_not_found', `No visible post has id ${postId}`);
 }
 
-function toModerationTarget(row, photos = []) {
+function toModerationTarget(row, photos) {
   return {
     id: row.id,
     authorId: row.userId,
@@ -29,7 +29,7 @@ export function createPostService(services) {
     const post = await postQueries.findReadablePost(transaction, postId, viewerId);
     if (!post) throw createNotFoundError(postId);
     const photosByPostId = await photoService.getPhotosByOwnerId('post', [postId], transaction);
-    return { ...post, photos: photosByPostId.get(postId) ?? [] };
+    return { ...post, photos: photosByPostId.get(postId) };
   }
 
   /** Every write to a post, its likes or its comments takes the post's row lock first. */
