@@ -117,6 +117,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCurrentUser
+      tags: [Account]
+      summary: Delete the account
+      description: |
+        Ends all sessions and sockets, cancels all alerts, and erases the nickname, the provider id
+        and the push tokens at once. A daily job purges the remaining private data.
+      security: [{ member: [] }]
+      parameters:
+        - name: deleteContent
+          in: query
+          description: Also delete the user's posts, comments and chat messages.
+          schema: { type: boolean, default: false }
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Problem' }
 
   /photos:
     post:

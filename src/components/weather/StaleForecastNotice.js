@@ -7,7 +7,12 @@ export default function StaleForecastNotice({ fetchedAt, isRetrying, onRetry }) 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const time = formatTimestamp(fetchedAt, new Date());
-  const retryAction = { label: t('common.retry'), isLoading: isRetrying, onPress: () => onRetry() };
+  const retryAction = {
+    label: t('common.retry'),
+    'aria-label': t('weather.retry'),
+    isLoading: isRetrying,
+    onPress: () => onRetry(),
+  };
 
   return isOnline ? (
     <Notice

@@ -10,7 +10,13 @@ export default function WeatherUnavailableNotice({ onRetry }) {
       icon="cloud-offline-outline"
       title={t('weather.unavailable.title')}
       message={t(isOnline ? 'weather.unavailable.failed' : 'weather.unavailable.offline')}
-      action={isOnline && { label: t('common.retry'), onPress: () => onRetry() }}
+      action={
+        isOnline && {
+          label: t('common.retry'),
+          'aria-label': t('weather.retry'),
+          onPress: () => onRetry(),
+        }
+      }
     />
   );
 }

@@ -29,3 +29,7 @@ export async function updateUser(database, userId, changes) {
   const [row] = await database('users').where({ id: userId }).update(changes).returning('*');
   return row;
 }
+
+export async function purgeUsersDeletedBefore(database, time) {
+  await database('users').where('deletedAt', '<', time).delete();
+}

@@ -62,5 +62,18 @@ export function createUserService({ database, clock }) {
       const suspendedAt = isSuspended ? clock.getCurrentTime() : null;
       await userQueries.updateUser(transaction, userId, { suspendedAt });
     },
+
+    /** Without its authProviderId the row cannot sign in, so the next sign-in creates a new user. */
+    async markUserDeleted(transaction, userId) {
+      await userQueries.updateUser(transaction, userId, {
+        authProviderId: null,
+        nickname: null,
+        deletedAt: clock.getCurrentTime(),
+      });
+    },
+
+    purgeUsersDeletedBefore(time) {
+      return userQueries.purgeUsersDeletedBefore(database, time);
+    },
   };
 }

@@ -23,14 +23,14 @@ export function createForecastCache({ database, clock, logger, requestBudget, fe
   const isRecent = (time, maxAgeMs) =>
     Boolean(time) && Math.abs(clock.getCurrentTime() - time) < maxAgeMs;
 
-  async function claimRefresh(point, previousStartTime, clientAddress) {
+  async function claimRefresh(point, previousStartTime, clientKey) {
     if (isRecent(previousStartTime, MIN_REFRESH_INTERVAL_MS)) return false;
     return database.transaction(async (transaction) => {
       const isClaimed = await forecastQueries.claimRefresh(transaction, point, {
         previousStartTime,
         currentTime: clock.getCurrentTime(),
       });
-      if (isClaimed) await requestBudget.reserveCampsiteRequest(transaction, clientAddress);
+      if (isClaimed) await requestBudget.reserveCampsiteRequest(transaction, clientKey);
       return isClaimed;
     });
   }
@@ -54,9 +54,9 @@ export function createForecastCache({ database, clock, logger, requestBudget, fe
   }
 
   /** Resolves to the point's row afterwards, which a failed refresh leaves as it was. */
-  async function refreshRow(point, previousStartTime, clientAddress) {
+  async function refreshRow(point, previousStartTime, clientKey) {
     try {
-      if (await claimRefresh(point, previousStartTime, clientAddress)) await runRefresh(point);
+      if (await claimRefresh(point, previousStartTime, clientKey)) await runRefresh(point);
       else await waitUntilRefreshed(point);
     } catch (error) {
       logger.warn({ err: error, point }, 'forecast refresh failed');
@@ -64,13 +64,13 @@ export function createForecastCache({ database, clock, logger, requestBudget, fe
     return forecastQueries.findForecast(database, point);
   }
 
-  async function getRow(point, clientAddress) {
+  async function getRow(point, clientKey) {
     const row = await forecastQueries.findForecast(database, point);
     if (isRecent(row?.fetchedAt, MAX_FRESH_AGE_MS)) return row;
 
     const pointKey = `${point.lat},${point.lng}`;
     if (!pendingRefreshes.has(pointKey)) {
-      const refresh = refreshRow(point, row?.refreshStartedAt ?? null, clientAddress);
+      const refresh = refreshRow(point, row?.refreshStartedAt ?? null, clientKey);
       pendingRefreshes.set(
         pointKey,
         refresh.finally(() => pendingRefreshes.delete(pointKey)),
@@ -81,8 +81,8 @@ export function createForecastCache({ database, clock, logger, requestBudget, fe
 
   return {
     /** Returns `{ steps, fetchedAt, isStale }`, or null when no request for `point` has succeeded. */
-    async getEntry(point, clientAddress) {
-      const row = await getRow(point, clientAddress);
+    async getEntry(point, clientKey) {
+      const row = await getRow(point, clientKey);
       if (!row?.steps) return null;
       const { steps, fetchedAt } = row;
       return { steps, fetchedAt, isStale: !isRecent(fetchedAt, MAX_FRESH_AGE_MS) };

@@ -1,4 +1,4 @@
-import { map, max, min, sortedLastIndexBy, sum, times } from 'lodash-es';
+import { chunk, map, max, min, sortedLastIndexBy, sum, times } from 'lodash-es';
 import { toSeoulDateTime } from '../../utils/seoulTime.js';
 
 export const HOUR_MS = 3_600_000;
@@ -73,20 +73,20 @@ export function createHourlyForecasts(steps, startTime, hourCount) {
 
 /** Returns `dayCount` WeatherDay records for Seoul dates. The first starts at `startTime`. */
 export function createDailyForecasts(steps, startTime, dayCount) {
-  // Korea has no daylight saving time, and Luxon's arithmetic is far faster at a fixed offset.
-  const seoulDateTime = toSeoulDateTime(startTime);
-  const startDateTime = seoulDateTime.toUTC(seoulDateTime.offset);
-  return times(dayCount, (index) => {
-    const firstHour =
-      index === 0 ? startDateTime : startDateTime.plus({ days: index }).startOf('day');
-    const hours = createHourlyForecasts(
-      steps,
-      firstHour.toMillis(),
-      DAY_HOUR_COUNT - firstHour.hour,
-    );
+  // Korea has no daylight saving time, so one offset applies and every day has 24 hours.
+  const { hour: startHour, offset: offsetMinutes } = toSeoulDateTime(startTime);
+  const allHours = createHourlyForecasts(steps, startTime, dayCount * DAY_HOUR_COUNT - startHour);
+  const firstDayHourCount = DAY_HOUR_COUNT - startHour;
+  const hoursByDay = [
+    allHours.slice(0, firstDayHourCount),
+    ...chunk(allHours.slice(firstDayHourCount), DAY_HOUR_COUNT),
+  ];
+
+  return hoursByDay.map((hours) => {
+    const wallClockTime = new Date(hours[0].time.getTime() + offsetMinutes * 60_000);
     const precipValues = map(hours, 'precipMm');
     return {
-      date: firstHour.toISODate(),
+      date: wallClockTime.toISOString().slice(0, 10),
       maxWindSpeed: max(map(hours, 'windSpeed')) ?? null,
       maxWindGust: max(map(hours, 'windGust')) ?? null,
       precipMm: precipValues.includes(null) ? null : roundToTenth(sum(precipValues)),

@@ -43,8 +43,8 @@ export function createRequestBudget({ config, database, clock, windyClient }) {
       return reserveRequest(transaction, 'grid', gridLimit);
     },
 
-    async reserveCampsiteRequest(transaction, clientAddress) {
-      await reserveRequest(transaction, `client:${clientAddress}`, clientLimit);
+    async reserveCampsiteRequest(transaction, clientKey) {
+      await reserveRequest(transaction, `client:${clientKey}`, clientLimit);
       await reserveRequest(transaction, 'campsites', campsiteLimit);
     },
 

@@ -18,10 +18,10 @@ export function createWeatherService(services) {
   }
 
   return {
-    /** A Windy request that this call causes counts against the budget of `clientAddress`. */
-    async getForecast(campsiteId, clientAddress) {
+    /** A Windy request that this call causes counts against the budget of `clientKey`. */
+    async getForecast(campsiteId, clientKey) {
       const campsite = await campsiteService.getCampsite(campsiteId);
-      const entry = await forecastCache.getEntry(toWindyPoint(campsite), clientAddress);
+      const entry = await forecastCache.getEntry(toWindyPoint(campsite), clientKey);
       const currentTime = clock.getCurrentTime();
       if (!entry || entry.steps.at(-1).timeMs <= currentTime) {
         throw new ApiError('weather_unavailable', `No forecast covers campsite ${campsiteId}`);
