@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import PushNotificationHandler from '../components/alerts/PushNotificationHandler';
+import ChatConnections from '../components/chat/ChatConnections';
 import { SignInProvider } from '../context/SignInContext';
 import { useCurrentUserSync } from '../hooks/useCurrentUserSync';
 import { useLanguageSync } from '../hooks/useLanguageSync';
@@ -33,6 +34,7 @@ export default function RootNavigator() {
               <Stack.Screen key={screenProps.name} {...screenProps} />
             ))}
           </Stack.Navigator>
+          <ChatConnections />
           {isReady && <PushNotificationHandler />}
         </BottomSheetModalProvider>
       </SignInProvider>

@@ -11,9 +11,6 @@ export const sessionApi = baseApi.injectEndpoints({
       /** @param {AuthorizationResult} data */
       query: (data) => ({ method: 'POST', url: '/auth/session', data }),
     }),
-    deleteSession: build.mutation({
-      query: () => ({ method: 'DELETE', url: '/auth/session' }),
-    }),
     getCurrentUser: build.query({
       query: () => ({ url: '/me' }),
     }),
@@ -27,7 +24,6 @@ export const sessionApi = baseApi.injectEndpoints({
 
 export const {
   useCreateSessionMutation,
-  useDeleteSessionMutation,
   useGetCurrentUserQuery,
   useLazyGetAuthorizationSettingsQuery,
   useUpdateCurrentUserMutation,

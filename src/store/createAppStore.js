@@ -4,6 +4,7 @@ import { baseApi } from '../services/baseApi';
 import { alertsSlice } from './alertsSlice';
 import { bookmarksSlice } from './bookmarksSlice';
 import { campsiteCacheSlice } from './campsiteCacheSlice';
+import { chatRoomsSlice } from './chatRoomsSlice';
 import { chatSlice } from './chatSlice';
 import { startChecklistEffects } from './checklistEffects';
 import { checklistsSlice } from './checklistsSlice';
@@ -12,9 +13,11 @@ import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
 import { forecastCacheSlice } from './forecastCacheSlice';
 import { createPersistence } from './persistence';
+import { postCacheSlice } from './postCacheSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { restoreSession, startSessionEffects } from './sessionEffects';
 import { sessionSlice } from './sessionSlice';
+import { startSignOutEffects } from './signOutEffects';
 
 const persistedSlices = [
   alertsSlice,
@@ -25,6 +28,7 @@ const persistedSlices = [
   currentUserSlice,
   draftsSlice,
   forecastCacheSlice,
+  postCacheSlice,
   preferencesSlice,
 ];
 
@@ -36,6 +40,7 @@ const persistedSlices = [
 export async function createAppStore(adapters) {
   const { middleware, startListening } = createListenerMiddleware({ extra: adapters });
   startSessionEffects(startListening);
+  startSignOutEffects(startListening);
   startChecklistEffects(startListening);
 
   let store;
@@ -43,7 +48,7 @@ export async function createAppStore(adapters) {
     startListening({ type: REMEMBER_REHYDRATED, effect: resolve });
     store = configureStore({
       reducer: rememberReducer(
-        combineSlices(baseApi, deviceSlice, sessionSlice, ...persistedSlices),
+        combineSlices(baseApi, chatRoomsSlice, deviceSlice, sessionSlice, ...persistedSlices),
       ),
       middleware: (getDefaultMiddleware) =>
         getDefaultMiddleware({

@@ -2,6 +2,7 @@
 import '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetAdapters } from './fakeAdapters';
+import { resetChatServer } from './fakeChatServer';
 import { resetDevice } from './fakeDevice';
 import { mockServer } from './mockServer';
 
@@ -12,6 +13,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: TEST_START_TIME });
   jest.clearAllMocks();
   mockServer.reset();
+  resetChatServer();
   resetAdapters();
   resetDevice();
   await AsyncStorage.clear();

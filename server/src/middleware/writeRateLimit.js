@@ -1,4 +1,5 @@
 import { createRateLimiter } from '../database/rateLimiter.js';
+import { getClientKey } from '../utils/clientKey.js';
 
 const READ_METHODS = new Set(['GET', 'HEAD', 'OPTIONS']);
 
@@ -12,7 +13,7 @@ export function createWriteRateLimit({ config, database }) {
 
   return async function limitWriteRequests(request, _response, next) {
     if (!READ_METHODS.has(request.method)) {
-      await rateLimiter.consumePoint(request.user?.id ?? request.ip);
+      await rateLimiter.consumePoint(getClientKey(request));
     }
     next();
   };

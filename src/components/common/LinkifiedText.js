@@ -1,19 +1,17 @@
-import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { colors } from '../../styles/tokens';
+import { splitLinks } from '../../utils/links';
 import AppText from './AppText';
 
-function splitLinks(text) {
-  return tokenize(text).map((token) => {
-    const url = token.isLink ? token.toHref('https') : '';
-    return { text: token.toString(), url: /^https?:\/\//i.test(url) ? url : null };
-  });
-}
-
 /** A user's `text`, in which web addresses are tappable. Other schemes stay plain text. */
-export default function LinkifiedText({ text, linkColor = colors.info, ...textProps }) {
+export default function LinkifiedText({
+  text,
+  linkColor = colors.info,
+  onLinkLongPress,
+  ...textProps
+}) {
   const openWebPage = useOpenWebPage();
   const segments = useMemo(() => splitLinks(text), [text]);
 
@@ -24,6 +22,7 @@ export default function LinkifiedText({ text, linkColor = colors.info, ...textPr
           <Text
             key={index}
             role="link"
+            onLongPress={onLinkLongPress}
             onPress={() => openWebPage(segment.url)}
             style={[styles.link, { color: linkColor }]}
           >
