@@ -13,7 +13,7 @@ export function createWriteRateLimit({ config, database }) {
 
   return async function limitWriteRequests(request, _response, next) {
     if (!READ_METHODS.has(request.method)) {
-      await rateLimiter.consumePoint(getClientKey(request));
+      await rateLimiter.consumePoint(request.user?.id ?? getClientKey(request));
     }
     next();
   };

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import ListCard from '../common/ListCard';
-import ListRow from '../common/ListRow';
+import TopicList from './TopicList';
 
 const RULE_ICONS = {
   respect: 'heart-outline',
@@ -11,17 +9,5 @@ const RULE_ICONS = {
 };
 
 export default function CommunityRules() {
-  const { t } = useTranslation();
-  return (
-    <ListCard>
-      {Object.entries(RULE_ICONS).map(([rule, icon]) => (
-        <ListRow
-          key={rule}
-          icon={icon}
-          title={t(`signIn.rules.${rule}.title`)}
-          subtitle={t(`signIn.rules.${rule}.text`)}
-        />
-      ))}
-    </ListCard>
-  );
+  return <TopicList keyPrefix="signIn.rules" iconsByTopic={RULE_ICONS} />;
 }

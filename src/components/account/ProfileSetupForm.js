@@ -1,9 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { boolean, object } from 'yup';
-import { useUpdateCurrentUserMutation } from '../../services/sessionApi';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { useProfileForm } from '../../hooks/useProfileForm';
 import Button from '../common/Button';
 import CheckboxRow from '../common/CheckboxRow';
 import ErrorNotice from '../common/ErrorNotice';
@@ -19,19 +17,11 @@ const profileSchema = object({ nickname: nicknameSchema, hasAcceptedRules: boole
 
 export default function ProfileSetupForm() {
   const { t } = useTranslation();
-  const [updateCurrentUser, { error, isLoading }] = useUpdateCurrentUserMutation();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, submitForm, isSaving, formError } = useProfileForm({
     defaultValues: { nickname: '', hasAcceptedRules: false },
-    resolver: yupResolver(profileSchema),
+    schema: profileSchema,
   });
   const { field: rulesField } = useController({ control, name: 'hasAcceptedRules' });
-
-  async function saveProfile(profile) {
-    const result = await updateCurrentUser(profile);
-    if (result.error?.code === 'nickname_taken') {
-      setError('nickname', { message: getErrorMessage(result.error) }, { shouldFocus: true });
-    }
-  }
 
   return (
     <Screen edges={['top']}>
@@ -42,7 +32,7 @@ export default function ProfileSetupForm() {
         <CommunityRules />
       </FormScrollView>
       <FooterBar>
-        {error?.code !== 'nickname_taken' && <ErrorNotice error={error} />}
+        <ErrorNotice error={formError} />
         <CheckboxRow
           label={t('signIn.profile.acceptRules')}
           isChecked={rulesField.value}
@@ -51,8 +41,8 @@ export default function ProfileSetupForm() {
         <Button
           label={t('signIn.profile.submit')}
           isDisabled={!rulesField.value}
-          isLoading={isLoading}
-          onPress={handleSubmit(saveProfile)}
+          isLoading={isSaving}
+          onPress={submitForm}
         />
       </FooterBar>
     </Screen>
