@@ -8,10 +8,10 @@ const REFERENCE_LNG = 127.7;
 const LNG_DISTANCE_FACTOR = Math.cos((REFERENCE_LAT * Math.PI) / 180);
 
 // The spacing keeps one cyclone's strong wind and rain band over the country at all times.
-const CYCLONE_INTERVAL_HOURS = 31;
-const CYCLONE_SPACING_DEGREES = 5;
-const CYCLONE_TRACK_LATS = [38.1, 33.7];
-const CYCLONE_RADIUS_DEGREES = 1.15;
+const CYCLONE_INTERVAL_HOURS = 53;
+const CYCLONE_SPACING_DEGREES = 4.6;
+const CYCLONE_TRACK_LATS = [38.2, 33.4];
+const CYCLONE_RADIUS_DEGREES = 1.05;
 const CYCLONE_INFLOW_RADIANS = 0.35;
 const PREVAILING_WIND = { windU: 1.5, windV: -0.3 };
 

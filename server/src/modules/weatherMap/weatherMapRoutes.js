@@ -1,5 +1,35 @@
 import { Router } from 'express';
+import { sendEncodedJson } from './encodedJson.js';
 
-export function createWeatherMapRouter() {
-  return Router();
+const IMMUTABLE_CACHE_CONTROL = 'public, max-age=86400, immutable';
+
+export function createWeatherMapRouter({ weatherMapService }) {
+  const router = Router();
+
+  router.get('/map/tiles/:version/:layer/:epochHour/:z/:x/:y.png', async (request, response) => {
+    // Unlike request.params, pathParams holds the integers that the validator parsed.
+    const { pathParams } = request.openapi;
+    const { png, isImmutable } = await weatherMapService.getTile(pathParams, request.ip);
+    response.set('Cache-Control', isImmutable ? IMMUTABLE_CACHE_CONTROL : 'no-store');
+    // send() would hash every tile for an ETag, which an immutable URL does not need.
+    response.type('png').set('Content-Length', png.length).end(png);
+  });
+
+  router.get('/map/forecast', async (_request, response) => {
+    response.json(await weatherMapService.getMapForecast());
+  });
+
+  router.get('/map/markers', async (request, response) => {
+    sendEncodedJson(request, response, await weatherMapService.getMarkerList());
+  });
+
+  router.get('/map/marker-values', async (request, response) => {
+    sendEncodedJson(request, response, await weatherMapService.getMarkerValues(request.query));
+  });
+
+  router.get('/map/marker-matches', async (request, response) => {
+    sendEncodedJson(request, response, await weatherMapService.getMarkerMatches(request.query));
+  });
+
+  return router;
 }

@@ -1,0 +1,78 @@
+import { clamp, once, times } from 'lodash-es';
+import sharp from 'sharp';
+import { MAP_LAYERS } from './mapLayers.js';
+import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
+import { applyKernel, createColumnKernel, GRID_BOUNDS, interpolateRow } from './weatherGrid.js';
+import { drawWindStreaks } from './windStreaks.js';
+
+const CHANNEL_COUNT = 4;
+const PIXEL_COUNT = TILE_SIZE * TILE_SIZE;
+const EDGE_FADE_DEGREES = 0.5;
+const PNG_COMPRESSION_LEVEL = 4;
+
+/** The overlay thins from zoom 8 to 12, where the base map's roads and names matter more. */
+function getZoomOpacity(z) {
+  return 0.72 - 0.075 * clamp(z - 8, 0, 4);
+}
+
+/** Rises smoothly from 0 at `min` and `max` to 1 at EDGE_FADE_DEGREES inside them. */
+function getEdgeOpacity(degrees, min, max) {
+  const fraction = clamp(Math.min(degrees - min, max - degrees) / EDGE_FADE_DEGREES, 0, 1);
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
+function listPixelColumns({ z, x }) {
+  return times(TILE_SIZE, (pixelX) => {
+    const lng = getPixelLng(x * TILE_SIZE + pixelX + 0.5, z);
+    return {
+      kernel: createColumnKernel(lng),
+      edgeOpacity: getEdgeOpacity(lng, GRID_BOUNDS.west, GRID_BOUNDS.east),
+    };
+  });
+}
+
+function encodePng(pixels) {
+  return sharp(pixels, { raw: { width: TILE_SIZE, height: TILE_SIZE, channels: CHANNEL_COUNT } })
+    .png({ compressionLevel: PNG_COMPRESSION_LEVEL })
+    .toBuffer();
+}
+
+export const renderEmptyTile = once(() =>
+  encodePng(new Uint8ClampedArray(PIXEL_COUNT * CHANNEL_COUNT)),
+);
+
+/** Resolves to a PNG of `layer`. A pixel without a value is transparent. */
+export function renderTile(fields, layer, tile) {
+  const { fieldName, getColor, hasStreaks } = MAP_LAYERS[layer];
+  const streakMask = new Uint8Array(PIXEL_COUNT);
+  if (hasStreaks) drawWindStreaks(streakMask, fields, tile);
+
+  const pixels = new Uint8ClampedArray(PIXEL_COUNT * CHANNEL_COUNT);
+  const columns = listPixelColumns(tile);
+  const zoomOpacity = getZoomOpacity(tile.z);
+
+  for (let pixelY = 0; pixelY < TILE_SIZE; pixelY += 1) {
+    const lat = getPixelLat(tile.y * TILE_SIZE + pixelY + 0.5, tile.z);
+    const rowValues = interpolateRow(fields[fieldName], lat);
+    const rowEdgeOpacity = getEdgeOpacity(lat, GRID_BOUNDS.south, GRID_BOUNDS.north);
+
+    for (let pixelX = 0; pixelX < TILE_SIZE; pixelX += 1) {
+      const { kernel, edgeOpacity } = columns[pixelX];
+      const value = applyKernel(kernel, rowValues);
+      if (Number.isNaN(value)) continue;
+
+      // Composites the white streak over the layer's colour.
+      const pixelIndex = pixelY * TILE_SIZE + pixelX;
+      const { red, green, blue, alpha } = getColor(value);
+      const streakAlpha = streakMask[pixelIndex] / 255;
+      const totalAlpha = streakAlpha + alpha * zoomOpacity * (1 - streakAlpha);
+      const whiteFraction = streakAlpha / totalAlpha;
+      const offset = pixelIndex * CHANNEL_COUNT;
+      pixels[offset] = red + (255 - red) * whiteFraction;
+      pixels[offset + 1] = green + (255 - green) * whiteFraction;
+      pixels[offset + 2] = blue + (255 - blue) * whiteFraction;
+      pixels[offset + 3] = 255 * totalAlpha * edgeOpacity * rowEdgeOpacity;
+    }
+  }
+  return encodePng(pixels);
+}

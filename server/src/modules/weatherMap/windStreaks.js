@@ -1,0 +1,78 @@
+import { hash } from 'node:crypto';
+import { range } from 'lodash-es';
+import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
+import { sampleField } from './weatherGrid.js';
+
+// Lengths are in tile pixels.
+const CELL_SIZE = 46;
+const MIN_LENGTH = 14;
+const MAX_LENGTH = 64;
+const LENGTH_PER_MPS = 4;
+const SEGMENT_LENGTH = 6;
+const TAIL_RADIUS = 0.5;
+const HEAD_RADIUS = 1.9;
+const HEAD_OPACITY = 0.8;
+const JITTER_FRACTION = 0.75;
+
+function sampleWind(fields, worldX, worldY, z) {
+  const position = { lat: getPixelLat(worldY, z), lng: getPixelLng(worldX, z) };
+  const windU = sampleField(fields.windU, position);
+  const windV = sampleField(fields.windV, position);
+  return { windU, windV, speed: Math.hypot(windU, windV) };
+}
+
+/** Returns the world pixels, one pixel apart, of the streamline that starts in a cell. */
+function traceStreak(fields, cellX, cellY, z) {
+  const [randomByteX, randomByteY] = hash('md5', `${cellX},${cellY}`, 'buffer');
+  let worldX = (cellX + (JITTER_FRACTION * randomByteX) / 255) * CELL_SIZE;
+  let worldY = (cellY + (JITTER_FRACTION * randomByteY) / 255) * CELL_SIZE;
+  let wind = sampleWind(fields, worldX, worldY, z);
+  const length = Math.min(MIN_LENGTH + wind.speed * LENGTH_PER_MPS, MAX_LENGTH);
+
+  const points = [];
+  while (points.length < length && wind.speed > 0) {
+    points.push({ worldX, worldY });
+    worldX += wind.windU / wind.speed;
+    worldY -= wind.windV / wind.speed;
+    if (points.length % SEGMENT_LENGTH === 0) wind = sampleWind(fields, worldX, worldY, z);
+  }
+  return points;
+}
+
+/** Draws an anti-aliased disc. Overlapping discs keep the higher opacity. */
+function drawDisc(mask, centerX, centerY, radius, opacity) {
+  const lastX = Math.min(Math.ceil(centerX + radius), TILE_SIZE - 1);
+  const lastY = Math.min(Math.ceil(centerY + radius), TILE_SIZE - 1);
+  for (let y = Math.max(Math.floor(centerY - radius), 0); y <= lastY; y += 1) {
+    for (let x = Math.max(Math.floor(centerX - radius), 0); x <= lastX; x += 1) {
+      const distance = Math.sqrt((x - centerX) ** 2 + (y - centerY) ** 2);
+      const coverage = Math.min(radius + 0.5 - distance, 1);
+      const pixelIndex = y * TILE_SIZE + x;
+      mask[pixelIndex] = Math.max(mask[pixelIndex], 255 * coverage * opacity);
+    }
+  }
+}
+
+/**
+ * Draws the tile's streaks into `mask`, which holds one opacity byte per pixel. A streak thickens
+ * downwind. It depends only on its cell of a worldwide lattice, so it continues in the next tile.
+ */
+export function drawWindStreaks(mask, fields, { z, x, y }) {
+  const listCellIndexes = (tileIndex) =>
+    range(
+      Math.floor((tileIndex * TILE_SIZE - MAX_LENGTH - HEAD_RADIUS) / CELL_SIZE),
+      Math.ceil(((tileIndex + 1) * TILE_SIZE + MAX_LENGTH + HEAD_RADIUS) / CELL_SIZE),
+    );
+
+  for (const cellY of listCellIndexes(y)) {
+    for (const cellX of listCellIndexes(x)) {
+      const points = traceStreak(fields, cellX, cellY, z);
+      points.forEach(({ worldX, worldY }, index) => {
+        const progress = (index + 1) / points.length;
+        const radius = TAIL_RADIUS + (HEAD_RADIUS - TAIL_RADIUS) * progress;
+        const opacity = HEAD_OPACITY * progress;
+        drawDisc(mask, worldX - x * TILE_SIZE, worldY - y * TILE_SIZE, radius, opacity);
+      });
+    }
+  }
+}
