@@ -19,6 +19,11 @@ export function createDevRouter(services) {
     callback(null, previewHostnames.includes(URL.parse(origin)?.hostname));
 
   router.use(cors({ origin: checkOrigin, exposedHeaders: ['ETag'], maxAge: 600 }));
+  // After a clock change, the grid is refreshed on request instead of at the next job run.
+  router.get('/map/forecast', async (_request, _response, next) => {
+    await services.weatherMapService.refreshGrid();
+    next();
+  });
   router.get('/dev', (_request, response) => {
     response.sendFile('index.html', { root: CONTROL_PAGE_DIRECTORY });
   });
