@@ -52,9 +52,10 @@ test.describe('with location', () => {
     await captureScreenshot('campsites-home-nearby');
 
     await pressButton(page, t('home.searchByFilters'));
+    await captureScreenshot('campsites-search-filters');
     await pressButton(page, t('attributes.floorTypes.deck'));
     await pressButton(page, t('attributes.amenities.power'));
-    await captureScreenshot('campsites-search-filters');
+    await captureScreenshot('campsites-search-filters-selected');
     await pressButton(page, t('common.close'));
     await page.getByRole('searchbox').fill('Gapyeong');
     await expect(page.getByText('별헤는 밤').filter({ visible: true })).toHaveCount(0);

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import HomeAlertsSection from '../components/alerts/HomeAlertsSection';
 import DataCredit from '../components/campsites/DataCredit';
-import ChipGroup from '../components/common/ChipGroup';
 import IconButton from '../components/common/IconButton';
 import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
@@ -15,9 +14,9 @@ import CampsiteHighlights from '../components/home/CampsiteHighlights';
 import CampsiteTileSection from '../components/home/CampsiteTileSection';
 import LocationTypeGrid from '../components/home/LocationTypeGrid';
 import NearbySection from '../components/home/NearbySection';
+import RegionGrid from '../components/home/RegionGrid';
 import SearchLauncher from '../components/home/SearchLauncher';
 import InboxButton from '../components/inbox/InboxButton';
-import { REGIONS } from '../config/campsiteAttributes';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useTagRefresh } from '../hooks/useTagRefresh';
 import { useUserLocation } from '../hooks/useUserLocation';
@@ -54,24 +53,19 @@ export default function HomeScreen({ navigation }) {
           <SearchLauncher />
           <HomeAlertsSection />
           <NearbySection />
-          <SectionHeader title={t('home.browseByLocation')} />
-          <LocationTypeGrid onSelect={(type) => openSearch({ locationTypes: [type] })} />
           <CampsiteTileSection
             title={t('home.recentlyViewed')}
             campsites={viewedEntries.map((entry) => entry.campsite)}
           />
+          <SectionHeader title={t('home.browseByLocation')} />
+          <LocationTypeGrid onSelect={(type) => openSearch({ locationTypes: [type] })} />
           <CampsiteHighlights
             title={t('home.outdoorSites')}
             filters={{ isOutdoor: true }}
             position={position}
           />
           <SectionHeader title={t('home.browseByRegion')} />
-          <ChipGroup
-            values={REGIONS}
-            selectedValues={[]}
-            getLabel={(region) => t(`attributes.regions.${region}`)}
-            onSelect={(region) => openSearch({ region })}
-          />
+          <RegionGrid onSelect={(region) => openSearch({ region })} />
           <DataCredit align="center" style={styles.credit} />
         </View>
       </ScrollView>

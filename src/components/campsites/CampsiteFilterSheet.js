@@ -5,7 +5,6 @@ import { spacing } from '../../styles/tokens';
 import {
   countActiveFilters,
   EMPTY_FILTERS,
-  FILTER_GROUPS,
   FILTER_OPTIONS,
   getAttributeLabel,
   getSelectedValues,
@@ -17,6 +16,9 @@ import ListCard from '../common/ListCard';
 import SectionHeader from '../common/SectionHeader';
 import Sheet from '../common/Sheet';
 import SwitchRow from '../common/SwitchRow';
+
+// The regions come last, because they would push the other groups out of view.
+const SHEET_GROUPS = ['locationTypes', 'floorTypes', 'amenities', 'region'];
 
 /**
  * Edits `filters`; each change applies at once. With `group`, it shows that group alone.
@@ -75,7 +77,7 @@ export default function CampsiteFilterSheet({
           />
         </ListCard>
       )}
-      {(onlyGroup ? [onlyGroup] : FILTER_GROUPS).map((group) => (
+      {(onlyGroup ? [onlyGroup] : SHEET_GROUPS).map((group) => (
         <View key={group}>
           {!onlyGroup && (
             <SectionHeader title={t(`search.groups.${group}`)} style={styles.groupHeader} />

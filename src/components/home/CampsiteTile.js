@@ -15,7 +15,7 @@ function formatCaption(campsite) {
   const area = formatCampsiteArea(campsite);
   const distance = formatDistance(campsite.distanceKm);
   const [firstType, secondType] = listCampsiteTypes(campsite).map((type) => type.label);
-  return joinLabels(distance ? [distance, firstType ?? area, secondType] : [area, firstType]);
+  return distance ? joinLabels([distance, firstType ?? area, secondType]) : area;
 }
 
 export default function CampsiteTile({ campsite }) {

@@ -101,7 +101,8 @@ function findSkipReason(fields, record) {
   if (closedUntil && !(DateTime.fromFormat(closedUntil, 'yyyy-MM-dd').year > 0)) {
     return `hvofEnddle "${closedUntil}" is not a YYYY-MM-DD date`;
   }
-  if (!isStorableText(Object.values(fields).join())) return 'U+0000 or an unpaired surrogate';
+  if (!isStorableText(Object.values(fields).join()))
+    return 'text contains U+0000 or an unpaired surrogate';
   return null;
 }
 
