@@ -16,7 +16,8 @@ export async function up(database) {
       campsite_id uuid primary key references campsites on delete cascade,
       availability jsonb not null default '[]',
       checked_at timestamptz,
-      attempted_at timestamptz not null
+      attempted_at timestamptz not null,
+      is_stale boolean not null
     );
   `);
 }

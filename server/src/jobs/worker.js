@@ -1,8 +1,12 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Logger, makeWorkerUtils, parseCronItems, run } from 'graphile-worker';
+import { noop } from 'lodash-es';
 import pg from 'pg';
 
-const JOB_CONCURRENCY = 40;
+export const JOB_CONCURRENCY = 40;
 const POOL_SIZE = 5;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const RESTART_DELAY_MS = 1000;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
 /**
@@ -12,17 +16,17 @@ const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'deb
  * @property {(payload: object, helpers: import('graphile-worker').JobHelpers) => Promise} runJob
  */
 
-/**
- * Runs `jobs` from the queue that all server processes share. A scheduled job is not retried:
- * its next run does whatever is due then.
- * @param {{ config: object, logger: object, jobs: Job[] }} options
- */
-export async function startWorker({ config, logger, jobs }) {
-  const logConnectionError = (error) => logger.warn({ err: error }, 'job queue connection failed');
-  const pgPool = new pg.Pool({ connectionString: config.databaseUrl, max: POOL_SIZE });
-  pgPool.on('error', logConnectionError);
-  pgPool.on('connect', (client) => client.on('error', logConnectionError));
+/** graphile-worker keeps a job that has used its attempts until it is told to delete it. */
+function createCleanupJob(queueOptions) {
+  async function deleteFailedJobs() {
+    const workerUtils = await makeWorkerUtils({ ...queueOptions });
+    await workerUtils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+    await workerUtils.release();
+  }
+  return { name: 'delete_failed_jobs', schedule: '43 18 * * *', runJob: deleteFailedJobs };
+}
 
+function startRunner(queueOptions, jobs) {
   const cronItems = jobs
     .filter((job) => job.schedule)
     .map((job) => ({
@@ -31,17 +35,62 @@ export async function startWorker({ config, logger, jobs }) {
       options: { backfillPeriod: 0, jobKey: job.name, maxAttempts: 1 },
     }));
 
-  const runner = await run({
-    pgPool,
+  return run({
+    ...queueOptions,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, job.runJob])),
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, a job that ends during a database outage causes an unhandled rejection.
+    // With it the runner stops instead, and can be restarted.
+    preset: { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } },
   });
+}
+
+/**
+ * Runs `jobs` from the queue that all server processes share, and resumes after a database outage.
+ * A scheduled job is not retried: its next run does whatever is due then.
+ * @param {{ config: object, logger: object, jobs: Job[] }} options
+ */
+export async function startWorker({ config, logger, jobs }) {
+  const logConnectionError = (error) => logger.warn({ err: error }, 'job queue connection failed');
+  const pgPool = new pg.Pool({
+    connectionString: config.databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+  });
+  pgPool.on('error', logConnectionError);
+  pgPool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const queueOptions = {
+    pgPool,
+    logger: new Logger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
+  };
+  const allJobs = [...jobs, createCleanupJob(queueOptions)];
+  let runner = await startRunner(queueOptions, allJobs);
+  let isStopping = false;
+
+  /** `runner.stop()` rejects when the runner has already stopped by itself. */
+  const stopRunner = () => runner.stop().catch(noop);
+
+  async function superviseRunner() {
+    await runner.promise.catch(logConnectionError);
+    while (!isStopping) {
+      await delay(RESTART_DELAY_MS);
+      try {
+        runner = await startRunner(queueOptions, allJobs);
+        await (isStopping ? stopRunner() : runner.promise);
+      } catch (error) {
+        logConnectionError(error);
+      }
+    }
+  }
+  const supervision = superviseRunner();
 
   async function stopWorker() {
-    await runner.stop();
+    isStopping = true;
+    await stopRunner();
+    await supervision;
     await pgPool.end();
   }
 

@@ -56,5 +56,6 @@ export function expireAlerts(database, { checkInBefore, openedBefore }) {
 }
 
 export async function updateAlerts(database, alertIds, changes) {
+  if (alertIds.length === 0) return;
   await database('alerts').whereRaw('id = any(?)', [alertIds]).update(changes);
 }

@@ -1,3 +1,94 @@
-export function createAvailabilityService() {
-  return {};
+import { inRange, map, uniq } from 'lodash-es';
+import { HostBusyError } from '../../adapters/bookingSource/hostLimiter.js';
+import { ApiError } from '../../errors.js';
+import { getSeoulDate } from '../../utils/seoulTime.js';
+import * as availabilityQueries from './availabilityQueries.js';
+import { isAvailabilityList, listCalendarDates } from './availabilityRules.js';
+
+/** Shorter than the app's request timeout, so that an alert is saved even when the source hangs. */
+const SOURCE_TIMEOUT_MS = 10_000;
+const CALENDAR_MAX_AGE_MS = 60_000;
+
+const zoneCollator = new Intl.Collator('ko', { numeric: true });
+
+function rejectAfterTimeout(promise, timeoutMs) {
+  return new Promise((resolve, reject) => {
+    const handleTimeout = () => reject(new Error(`No response within ${timeoutMs} ms`));
+    const timeoutId = setTimeout(handleTimeout, timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
+  });
+}
+
+function toCalendar({ availability, checkedAt, isStale }) {
+  return {
+    zones: uniq(map(availability, 'zone')).sort(zoneCollator.compare),
+    availability: availability.filter(({ freeCount }) => freeCount !== null),
+    checkedAt,
+    isStale,
+  };
+}
+
+export function createAvailabilityService({
+  database,
+  clock,
+  logger,
+  bookingSource,
+  campsiteService,
+  sourceTimeoutMs = SOURCE_TIMEOUT_MS,
+}) {
+  const refreshesByCampsiteId = new Map();
+
+  /**
+   * Returns null when the source fails, times out or returns anything but an availability list.
+   * Rejects with HostBusyError when the source has not been asked.
+   */
+  async function fetchAvailability(campsiteId, dates) {
+    try {
+      const request = bookingSource.getAvailability(campsiteId, dates);
+      const availability = await rejectAfterTimeout(request, sourceTimeoutMs);
+      if (!isAvailabilityList(availability)) {
+        throw new TypeError('getAvailability must return { date, zone, freeCount }[]');
+      }
+      return availability;
+    } catch (error) {
+      if (error instanceof HostBusyError) throw error;
+      logger.warn({ err: error, campsiteId }, 'booking source failed');
+      return null;
+    }
+  }
+
+  async function isCampsiteSupported(campsiteId) {
+    await campsiteService.getCampsite(campsiteId);
+    return bookingSource.supportsCampsite(campsiteId);
+  }
+
+  async function fetchCalendar(campsiteId) {
+    if (!(await isCampsiteSupported(campsiteId))) {
+      throw new ApiError('vacancy_alerts_unsupported', `Campsite ${campsiteId} has no feed`);
+    }
+    const attemptedAt = clock.getCurrentTime();
+    const dates = listCalendarDates(getSeoulDate(attemptedAt));
+    // A camper is waiting, so a busy host counts as a failed attempt.
+    const availability = await fetchAvailability(campsiteId, dates).catch(() => null);
+    return toCalendar(
+      await availabilityQueries.upsertCalendar(database, { campsiteId, availability, attemptedAt }),
+    );
+  }
+
+  /** Asks the source regardless of the cache. Concurrent callers share one request. */
+  function refreshCalendar(campsiteId) {
+    if (!refreshesByCampsiteId.has(campsiteId)) {
+      const removeRefresh = () => refreshesByCampsiteId.delete(campsiteId);
+      refreshesByCampsiteId.set(campsiteId, fetchCalendar(campsiteId).finally(removeRefresh));
+    }
+    return refreshesByCampsiteId.get(campsiteId);
+  }
+
+  async function getCalendar(campsiteId) {
+    const row = await availabilityQueries.findCalendar(database, campsiteId);
+    const isFresh = row && inRange(clock.getCurrentTime() - row.attemptedAt, CALENDAR_MAX_AGE_MS);
+    return isFresh ? toCalendar(row) : refreshCalendar(campsiteId);
+  }
+
+  return { fetchAvailability, isCampsiteSupported, refreshCalendar, getCalendar };
 }

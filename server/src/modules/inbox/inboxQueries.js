@@ -1,3 +1,8 @@
+import { chunk } from 'lodash-es';
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
+
 function selectVisibleItems(database, userId) {
   const blockOfActor = database('blocks')
     .where({ blockerId: userId })
@@ -6,7 +11,7 @@ function selectVisibleItems(database, userId) {
 }
 
 export async function insertItems(database, items) {
-  await database('inboxItems').insert(items);
+  for (const batch of chunk(items, INSERT_BATCH_SIZE)) await database('inboxItems').insert(batch);
 }
 
 export function listItems(database, userId, { beforeSequenceNumber, limit }) {
