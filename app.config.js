@@ -28,6 +28,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {

@@ -33,7 +33,8 @@ async function assertReachable(connection) {
 
 /**
  * Returns a Knex instance whose query builder takes and returns camelCase names.
- * The SQL text and the `rows` of `database.raw()` stay in snake_case.
+ * The SQL text and the `rows` of `database.raw()` stay in snake_case, and `pluck()` works only on
+ * one-word columns.
  */
 export async function connectDatabase(databaseUrl) {
   const connection = {
