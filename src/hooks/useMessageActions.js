@@ -1,10 +1,10 @@
-import { find as findLinks } from 'linkifyjs';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSignIn } from '../context/SignInContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { outboxEntryDiscarded, outboxEntryRestored, retryOutboxEntry } from '../store/chatSlice';
+import { splitLinks } from '../utils/links';
 import { useCopyText } from './useCopyText';
 import { useMember } from './useMember';
 import { useOpenWebPage } from './useOpenWebPage';
@@ -12,8 +12,7 @@ import { useOpenWebPage } from './useOpenWebPage';
 const MAX_LINK_ACTION_COUNT = 3;
 
 function listWebUrls(text) {
-  const urls = findLinks(text, 'url', { defaultProtocol: 'https' }).map((link) => link.href);
-  return uniq(urls.filter((url) => /^https?:/i.test(url)));
+  return uniq(splitLinks(text).flatMap((segment) => segment.url ?? []));
 }
 
 /** Returns the ActionSheet actions for `message`, a stored message or an outbox entry. */

@@ -65,6 +65,7 @@ export default function MessageBubble({ row, onSelect, onPressQuote }) {
         variant="bodyLarge"
         color={isOwn ? colors.onAccent : colors.text}
         linkColor={isOwn ? colors.onAccent : colors.info}
+        onLinkLongPress={handleLongPress}
         style={styles.text}
       />
     </ScalePressable>
