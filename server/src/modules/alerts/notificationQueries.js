@@ -26,7 +26,9 @@ export async function claimDueNotifications(
 ) {
   const dueIds = database('notifications')
     .select('id')
-    .where({ status: 'pending' })
+    .whereIn('status', UNSENT_STATUSES)
+    // Only a vacancy check can release a deferred vacancy push, which has no opens_at.
+    .whereRaw(`(status = 'pending' or opens_at is not null)`)
     .where('sendAt', '<=', currentTime)
     .orderBy('sendAt')
     .limit(limit)
@@ -35,7 +37,7 @@ export async function claimDueNotifications(
   if (alertIds) dueIds.whereRaw('alert_id = any(?)', [alertIds]);
   const rows = await database('notifications')
     .whereRaw('id = any(array ?)', [dueIds])
-    .update({ sendAt: leaseEndTime })
+    .update({ status: 'pending', sendAt: leaseEndTime })
     .returning('id');
   return map(rows, 'id');
 }
