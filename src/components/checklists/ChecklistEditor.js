@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useChecklistItemActions } from '../../hooks/useChecklistItemActions';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
+import { layout } from '../../styles/layout';
+import EmptyState from '../common/EmptyState';
+import ChecklistItemComposer from './ChecklistItemComposer';
+import ChecklistItemList from './ChecklistItemList';
+import ChecklistItemSheet from './ChecklistItemSheet';
+import ChecklistSyncNotices from './ChecklistSyncNotices';
+
+/** The items of `checklist`, the composer that adds one and the sheet that edits one. */
+export default function ChecklistEditor({ checklist }) {
+  const { t } = useTranslation();
+  const itemActions = useChecklistItemActions(checklist.id);
+  const [addedItemId, setAddedItemId] = useState(null);
+  const [editedItemId, setEditedItemId] = useState(null);
+  const { items } = checklist;
+  const editedItem = items.find((item) => item.id === editedItemId);
+  const sheetItem = useRetainedValue(editedItem);
+
+  return (
+    <>
+      <View style={layout.fill}>
+        {items.length === 0 ? (
+          <EmptyState
+            scene="forest"
+            title={t('checklists.emptyList.title')}
+            message={t('checklists.emptyList.message')}
+          />
+        ) : (
+          <ChecklistItemList
+            items={items}
+            itemActions={itemActions}
+            addedItemId={addedItemId}
+            onEditItem={setEditedItemId}
+          >
+            <ChecklistSyncNotices checklistId={checklist.id} />
+          </ChecklistItemList>
+        )}
+      </View>
+      <ChecklistItemComposer checklist={checklist} onAdded={setAddedItemId} />
+      {sheetItem && (
+        <ChecklistItemSheet
+          isOpen={Boolean(editedItem)}
+          onClose={() => setEditedItemId(null)}
+          item={sheetItem}
+          items={items}
+          itemActions={itemActions}
+        />
+      )}
+    </>
+  );
+}
