@@ -1014,14 +1014,15 @@ paths:
       security: [{ member: [] }]
       responses:
         '200':
-          description: The blocked users.
+          description: The whole list as one page, since the app filters live messages with it.
           content:
             application/json:
               schema:
                 type: object
-                required: [items]
+                required: [items, nextCursor]
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/BlockedUser' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
         default: { $ref: '#/components/responses/Problem' }
 
   /me/blocks/{id}:
@@ -1044,6 +1045,261 @@ paths:
         - $ref: '#/components/parameters/Id'
       responses:
         '204': { description: The user is not blocked. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/queue-counts:
+    get:
+      operationId: getQueueCounts
+      tags: [Moderation]
+      summary: Count what awaits review
+      security: [{ moderator: [] }]
+      responses:
+        '200':
+          description: The length of each queue.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [openCaseCount, pendingCorrectionCount]
+                properties:
+                  openCaseCount: { type: integer }
+                  pendingCorrectionCount: { type: integer }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/report-cases:
+    get:
+      operationId: listReportCases
+      tags: [Moderation]
+      summary: List reports grouped by target
+      description: Open cases come oldest first, and the others most recently reviewed first.
+      security: [{ moderator: [] }]
+      parameters:
+        - name: status
+          in: query
+          schema: { type: string, enum: [open, hidden, closed], default: open }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of cases.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ReportCase' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/report-cases/{id}/review:
+    post:
+      operationId: reviewReportCase
+      tags: [Moderation]
+      summary: Hide or restore the target, or dismiss its reports
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportCaseReview' }
+      responses:
+        '204': { description: The open reports are resolved. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/suspensions:
+    get:
+      operationId: listSuspendedUsers
+      tags: [Moderation]
+      summary: List suspended users, most recently suspended first
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of users.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/SuspendedUser' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/suspensions/{id}:
+    put:
+      operationId: suspendUser
+      tags: [Moderation]
+      summary: Suspend a member who is not a moderator from publishing and reporting
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The user is suspended. }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unsuspendUser
+      tags: [Moderation]
+      summary: End a user's suspension
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The user is not suspended. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/actions:
+    get:
+      operationId: listModerationActions
+      tags: [Moderation]
+      summary: List the recorded actions of all moderators, newest first
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of actions.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ModerationAction' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/campsites:
+    post:
+      operationId: createCampsite
+      tags: [Moderation]
+      summary: Create a campsite
+      security: [{ moderator: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewCampsite' }
+      responses:
+        '201':
+          description: The campsite.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Campsite' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/campsites/{id}:
+    patch:
+      operationId: editCampsite
+      tags: [Moderation]
+      summary: Change fields of a campsite
+      description: Later imports keep the given fields and update the others.
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CampsiteChanges' }
+      responses:
+        '200':
+          description: The updated campsite.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Campsite' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /corrections:
+    post:
+      operationId: createCorrection
+      tags: [Corrections]
+      summary: Suggest a correction to a campsite
+      security: [{ member: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewCorrection' }
+      responses:
+        '201':
+          description: The correction.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Correction' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /me/corrections:
+    get:
+      operationId: listOwnCorrections
+      tags: [Corrections]
+      summary: List the member's corrections, newest first
+      security: [{ member: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of corrections.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CorrectionPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/corrections:
+    get:
+      operationId: listPendingCorrections
+      tags: [Corrections]
+      summary: List the pending corrections, oldest first
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of corrections.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CorrectionPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/corrections/{id}:
+    get:
+      operationId: getCorrection
+      tags: [Corrections]
+      summary: Get a correction with the campsite's current values
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The correction.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Correction' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /moderation/corrections/{id}/review:
+    post:
+      operationId: reviewCorrection
+      tags: [Corrections]
+      summary: Accept a correction and change the campsite, or reject it
+      security: [{ moderator: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CorrectionReview' }
+      responses:
+        '204': { description: The outcome is in the member's inbox. }
         default: { $ref: '#/components/responses/Problem' }
 
 components:
@@ -1970,3 +2226,300 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         nickname: { type: string }
         blockedAt: { type: string, format: date-time }
+
+    ReportCaseStatus:
+      type: string
+      description: |
+        `open` awaits review, `hidden` was hidden by a moderator, and `closed` was restored or
+        dismissed. A new report reopens a closed case.
+      enum: [open, hidden, closed]
+
+    ReportCase:
+      type: object
+      description: The reports of one target.
+      additionalProperties: false
+      required:
+        [
+          id,
+          targetType,
+          targetId,
+          status,
+          statusChangedAt,
+          moderator,
+          author,
+          content,
+          reportCount,
+          reasons,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/ReportCaseStatus' }
+        statusChangedAt: { type: string, format: date-time }
+        moderator: { $ref: '#/components/schemas/Author' }
+        author: { $ref: '#/components/schemas/ReportedAuthor' }
+        content: { $ref: '#/components/schemas/ReportedContent' }
+        reportCount:
+          type: integer
+          description: The open reports of an open case, or all reports of a reviewed one.
+        reasons:
+          type: array
+          description: The 10 most frequent reasons, most frequent first.
+          items:
+            type: object
+            additionalProperties: false
+            required: [reason, reportCount]
+            properties:
+              reason: { type: string }
+              reportCount: { type: integer }
+
+    ReportedAuthor:
+      type: object
+      nullable: true
+      description: Null when the account is deleted.
+      additionalProperties: false
+      required: [id, nickname, role, isSuspended, hiddenContentCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        nickname: { type: string }
+        role: { type: string, enum: [member, moderator] }
+        isSuspended: { type: boolean }
+        hiddenContentCount: { type: integer }
+
+    ReportedContent:
+      type: object
+      nullable: true
+      description: Null when the content is deleted.
+      additionalProperties: false
+      required: [title, text, photos, isHidden, createdAt, postId, campsite, context]
+      properties:
+        title: { type: string, nullable: true, description: The title of the post. }
+        text: { type: string }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        isHidden: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        postId: { type: string, nullable: true }
+        campsite: { $ref: '#/components/schemas/CampsiteReference' }
+        context:
+          type: array
+          description: The preceding chat messages, or the parent comment.
+          items:
+            type: object
+            additionalProperties: false
+            required: [author, text]
+            properties:
+              author: { $ref: '#/components/schemas/Author' }
+              text: { type: string }
+
+    CampsiteReference:
+      type: object
+      nullable: true
+      additionalProperties: false
+      required: [id, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+
+    ReportCaseReview:
+      type: object
+      additionalProperties: false
+      required: [decision]
+      properties:
+        decision:
+          type: string
+          description: The target is visible after both `restore` and `dismiss`.
+          enum: [hide, restore, dismiss]
+        expectedStatus:
+          type: string
+          description: The status that the moderator saw. Any other gives `already_reviewed`.
+          enum: [open, hidden, closed]
+          default: open
+
+    SuspendedUser:
+      type: object
+      additionalProperties: false
+      required: [id, nickname, suspendedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        nickname: { type: string }
+        suspendedAt: { type: string, format: date-time }
+
+    ModerationAction:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          kind,
+          moderator,
+          user,
+          campsite,
+          targetType,
+          targetId,
+          excerpt,
+          changedFields,
+          createdAt,
+        ]
+      properties:
+        id: { type: integer }
+        kind:
+          type: string
+          enum:
+            [
+              hide,
+              restore,
+              dismiss,
+              suspend,
+              unsuspend,
+              acceptCorrection,
+              rejectCorrection,
+              createCampsite,
+              editCampsite,
+            ]
+        moderator: { $ref: '#/components/schemas/Author' }
+        user: { $ref: '#/components/schemas/Author' }
+        campsite: { $ref: '#/components/schemas/CampsiteReference' }
+        targetType: { type: string, nullable: true }
+        targetId: { type: string, nullable: true }
+        excerpt:
+          type: string
+          nullable: true
+          description: The start of the target's current text. Null when it is deleted.
+        changedFields: { type: array, items: { type: string } }
+        createdAt: { type: string, format: date-time }
+
+    CampsiteChanges:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        region: { $ref: '#/components/schemas/Region' }
+        district: { type: string, maxLength: 20 }
+        address: { type: string, maxLength: 200 }
+        lat: { type: number, minimum: 33, maximum: 39 }
+        lng: { type: number, minimum: 124, maximum: 132 }
+        locationTypes:
+          type: array
+          maxItems: 8
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/LocationType' }
+        floorTypes:
+          type: array
+          maxItems: 5
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/FloorType' }
+        amenities:
+          type: array
+          maxItems: 7
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Amenity' }
+        isOutdoor: { type: boolean }
+        tagline: { type: string, nullable: true, maxLength: 200 }
+        description: { type: string, nullable: true, maxLength: 5000 }
+        phone: { type: string, nullable: true, maxLength: 40 }
+        isClosed: { type: boolean }
+        closedUntil: { type: string, format: date, pattern: '^2\d{3}-', nullable: true }
+        reservationUrl: { type: string, nullable: true, maxLength: 2000 }
+        reservationOpensAt:
+          { type: string, format: date-time, pattern: '^2\d{3}-', maxLength: 40, nullable: true }
+        photos:
+          type: array
+          description: Web URLs, and the `url` of the campsite's photos or the moderator's uploads.
+          maxItems: 10
+          uniqueItems: true
+          items: { type: string, maxLength: 2000 }
+        socialLinks:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/SocialLink' }
+
+    NewCampsite:
+      type: object
+      additionalProperties: false
+      required: [fields]
+      properties:
+        id:
+          description: Chosen by the client, so that a repeated request updates the same campsite.
+          allOf:
+            - $ref: '#/components/schemas/Id'
+        fields:
+          allOf:
+            - $ref: '#/components/schemas/CampsiteChanges'
+          required: [name, region, address, lat, lng]
+
+    CorrectionField:
+      type: string
+      enum:
+        [
+          name,
+          description,
+          address,
+          position,
+          phone,
+          isOutdoor,
+          locationTypes,
+          floorTypes,
+          amenities,
+          reservationUrl,
+          reservationOpensAt,
+          closure,
+          photos,
+          socialLinks,
+          other,
+        ]
+
+    NewCorrection:
+      type: object
+      additionalProperties: false
+      required: [campsiteId, field, text]
+      properties:
+        clientCorrectionId:
+          description: A repeated request with the same id returns the first correction.
+          allOf:
+            - $ref: '#/components/schemas/Id'
+        campsiteId: { $ref: '#/components/schemas/Id' }
+        field: { $ref: '#/components/schemas/CorrectionField' }
+        text: { type: string, minLength: 1, maxLength: 1000 }
+        photoIds:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Id' }
+
+    Correction:
+      type: object
+      additionalProperties: false
+      required:
+        [id, campsite, author, field, text, photos, status, reviewNote, reviewedAt, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        campsite: { $ref: '#/components/schemas/Campsite' }
+        author: { $ref: '#/components/schemas/Author' }
+        field: { $ref: '#/components/schemas/CorrectionField' }
+        text: { type: string }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        status: { type: string, enum: [pending, accepted, rejected] }
+        reviewNote: { type: string, nullable: true }
+        reviewedAt: { type: string, format: date-time, nullable: true }
+        createdAt: { type: string, format: date-time }
+
+    CorrectionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Correction' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    CorrectionReview:
+      type: object
+      description: |
+        `changes` requires the status `accepted`. Its `photos` may also hold the `url` of the
+        correction's photos, which are copied to the campsite.
+      additionalProperties: false
+      required: [status]
+      properties:
+        status: { type: string, enum: [accepted, rejected] }
+        changes: { $ref: '#/components/schemas/CampsiteChanges' }
+        reviewNote: { type: string, maxLength: 300, description: Shown to the member. }

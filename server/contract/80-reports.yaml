@@ -29,14 +29,15 @@ paths:
       security: [{ member: [] }]
       responses:
         '200':
-          description: The blocked users.
+          description: The whole list as one page, since the app filters live messages with it.
           content:
             application/json:
               schema:
                 type: object
-                required: [items]
+                required: [items, nextCursor]
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/BlockedUser' } }
+                  nextCursor: { $ref: '#/components/schemas/NextCursor' }
         default: { $ref: '#/components/responses/Problem' }
 
   /me/blocks/{id}:

@@ -9,10 +9,12 @@ export async function up(database) {
       author_id uuid references users on delete set null,
       status text not null check (status in ('open', 'hidden', 'closed')),
       status_changed_at timestamptz not null,
+      moderator_id uuid references users on delete set null,
       unique (target_type, target_id)
     );
     create index on report_cases (status, status_changed_at, id);
-    create index on report_cases (author_id);
+    create index on report_cases (author_id, status);
+    create index on report_cases (moderator_id);
 
     create table reports (
       id uuid primary key default gen_random_uuid(),

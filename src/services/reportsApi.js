@@ -1,6 +1,6 @@
-import { baseApi } from './baseApi';
+import { baseApi, createPagedQuery } from './baseApi';
 
-/** @import { BlockedUser, NewReport } from './apiTypes' */
+/** @import { NewReport } from './apiTypes' */
 
 const getBlockTags = (_result, error) => (error ? [] : ['BlockedUser', 'UserContent']);
 
@@ -13,10 +13,8 @@ const reportsApi = baseApi
         query: (data) => ({ method: 'POST', url: '/reports', data }),
         invalidatesTags: ['Moderation'],
       }),
-      listBlockedUsers: build.query({
-        query: () => ({ url: '/me/blocks' }),
-        /** @returns {BlockedUser[]} */
-        transformResponse: ({ items }) => items,
+      listBlockedUsers: build.infiniteQuery({
+        ...createPagedQuery(() => ({ url: '/me/blocks' })),
         providesTags: ['BlockedUser'],
       }),
       blockUser: build.mutation({
@@ -33,6 +31,6 @@ const reportsApi = baseApi
 export const {
   useBlockUserMutation,
   useCreateReportMutation,
-  useListBlockedUsersQuery,
+  useListBlockedUsersInfiniteQuery,
   useUnblockUserMutation,
 } = reportsApi;

@@ -5,7 +5,8 @@ export function createBlockRouter({ blockService }) {
   const router = Router();
 
   router.get('/me/blocks', requireMember, async (request, response) => {
-    response.json({ items: await blockService.listBlockedUsers(request.user.id) });
+    const items = await blockService.listBlockedUsers(request.user.id);
+    response.json({ items, nextCursor: null });
   });
 
   router.put('/me/blocks/:id', requireMember, async (request, response) => {

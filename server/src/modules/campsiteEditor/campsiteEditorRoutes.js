@@ -1,5 +1,18 @@
 import { Router } from 'express';
+import { requireModerator } from '../../middleware/authentication.js';
 
-export function createCampsiteEditorRouter() {
-  return Router();
+export function createCampsiteEditorRouter({ campsiteEditorService }) {
+  const router = Router();
+
+  router.post('/moderation/campsites', requireModerator, async (request, response) => {
+    const campsite = await campsiteEditorService.createCampsite(request.user.id, request.body);
+    response.status(201).json(campsite);
+  });
+
+  router.patch('/moderation/campsites/:id', requireModerator, async (request, response) => {
+    const { user, params, body } = request;
+    response.json(await campsiteEditorService.editCampsite(user.id, params.id, body));
+  });
+
+  return router;
 }

@@ -1,28 +1,18 @@
 import { ApiError } from '../../errors.js';
 import { normalizeRequiredText } from '../../utils/text.js';
+import { createReportCaseList } from './reportCaseList.js';
 import * as reportQueries from './reportQueries.js';
-import { canRepeatReport, shouldAutoHide } from './reportRules.js';
-
-const NOT_FOUND_CODES = {
-  post: 'post_not_found',
-  comment: 'comment_not_found',
-  chat: 'message_not_found',
-};
+import { canRepeatReport, getReviewedStatus, shouldAutoHide } from './reportRules.js';
+import { createReportTargets } from './reportTargets.js';
 
 function toReport({ id, reporterId, reason, status }, { targetType, targetId }) {
   return { id, targetType, targetId, reporterId, reason, status };
 }
 
-export function createReportService({ database, clock, postService, commentService, chatService }) {
-  const contentServices = { post: postService, comment: commentService, chat: chatService };
-
-  async function getTarget(transaction, targetType, targetId) {
-    const targets = await contentServices[targetType].getModerationTargets([targetId], transaction);
-    if (!targets.has(targetId)) {
-      throw new ApiError(NOT_FOUND_CODES[targetType], `No ${targetType} target has id ${targetId}`);
-    }
-    return targets.get(targetId);
-  }
+/** A case groups the reports of one target and holds the outcome of their review. */
+export function createReportService(services) {
+  const { database, clock } = services;
+  const reportTargets = createReportTargets(services);
 
   async function findOrCreateCase(transaction, targetType, { id: targetId, authorId }) {
     return (
@@ -37,13 +27,22 @@ export function createReportService({ database, clock, postService, commentServi
     );
   }
 
+  async function lockCase(transaction, caseId) {
+    const unlockedCase = await reportQueries.findCase(transaction, { id: caseId });
+    if (!unlockedCase) throw new ApiError('not_found', `No report case has id ${caseId}`);
+    await reportQueries.lockTarget(transaction, unlockedCase.targetId);
+    // The previous holder of the lock may have changed the status.
+    return reportQueries.findCase(transaction, { id: caseId });
+  }
+
   /** Reopens a closed case. A report of content that a moderator has hidden needs no review. */
   async function addReport(transaction, reportCase, { reporterId, reason }) {
     const currentTime = clock.getCurrentTime();
     if (reportCase.status === 'closed') {
-      await reportQueries.updateCaseStatus(transaction, reportCase.id, {
+      await reportQueries.updateCase(transaction, reportCase.id, {
         status: 'open',
         statusChangedAt: currentTime,
+        moderatorId: null,
       });
     }
     return reportQueries.insertReport(transaction, {
@@ -56,10 +55,20 @@ export function createReportService({ database, clock, postService, commentServi
   }
 
   return {
+    listCases: createReportCaseList(services, reportTargets),
+
+    countOpenCases() {
+      return reportQueries.countOpenCases(database);
+    },
+
+    getTargetsById(references) {
+      return reportTargets.getTargetsById(database, references);
+    },
+
     createReport(reporterId, { targetType, targetId, reason }) {
       return database.transaction(async (transaction) => {
         await reportQueries.lockTarget(transaction, targetId);
-        const target = await getTarget(transaction, targetType, targetId);
+        const target = await reportTargets.getTarget(transaction, { targetType, targetId });
         if (target.authorId === reporterId) {
           throw new ApiError('forbidden', `Target ${targetId} was written by the reporter`);
         }
@@ -67,17 +76,32 @@ export function createReportService({ database, clock, postService, commentServi
         const reportCase = await findOrCreateCase(transaction, targetType, target);
         const caseId = reportCase.id;
         const earlierReport = await reportQueries.findReport(transaction, { caseId, reporterId });
-        if (earlierReport && !canRepeatReport(targetType, earlierReport)) {
+        if (earlierReport && !canRepeatReport(reportCase, earlierReport)) {
           return toReport(earlierReport, reportCase);
         }
 
         const report = await addReport(transaction, reportCase, { reporterId, reason });
         const openReporterCount = await reportQueries.countOpenReporters(transaction, caseId);
-        if (!target.isHidden && shouldAutoHide(targetType, openReporterCount)) {
-          await contentServices[targetType].setHidden(transaction, targetId, true);
+        if (shouldAutoHide(targetType, openReporterCount)) {
+          await reportTargets.setTargetHidden(transaction, reportCase, true);
         }
         return toReport(report, reportCase);
       });
+    },
+
+    /** Resolves the open reports and sets the target's visibility. Returns the case row. */
+    async reviewCase(transaction, caseId, { moderatorId, decision, expectedStatus }) {
+      const reportCase = await lockCase(transaction, caseId);
+      const status = getReviewedStatus(decision);
+      if (reportCase.status !== expectedStatus || reportCase.status === status) {
+        throw new ApiError('already_reviewed', `The case has status ${reportCase.status}`);
+      }
+
+      const statusChangedAt = clock.getCurrentTime();
+      await reportTargets.setTargetHidden(transaction, reportCase, status === 'hidden');
+      await reportQueries.resolveReports(transaction, caseId);
+      await reportQueries.updateCase(transaction, caseId, { status, statusChangedAt, moderatorId });
+      return reportCase;
     },
   };
 }

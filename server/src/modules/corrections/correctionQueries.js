@@ -1,0 +1,42 @@
+/** Returns undefined when the user already has a correction with the `clientCorrectionId`. */
+export async function insertCorrection(database, correction) {
+  const [row] = await database('corrections')
+    .insert(correction)
+    .onConflict(['userId', 'clientCorrectionId'])
+    .ignore()
+    .returning('*');
+  return row;
+}
+
+export function findCorrection(database, conditions) {
+  return database('corrections').where(conditions).first();
+}
+
+export function listUserCorrections(database, userId, { sortKey, limit }) {
+  const query = database('corrections')
+    .where({ userId })
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit);
+  return sortKey ? query.whereRaw('sequence_number < ?', sortKey) : query;
+}
+
+export function listPendingCorrections(database, { sortKey, limit }) {
+  const query = database('corrections')
+    .where({ status: 'pending' })
+    .orderBy('sequenceNumber')
+    .limit(limit);
+  return sortKey ? query.whereRaw('sequence_number > ?', sortKey) : query;
+}
+
+export async function countPendingCorrections(database) {
+  const [{ count }] = await database('corrections').where({ status: 'pending' }).count();
+  return count;
+}
+
+/** Returns false when the correction is no longer pending. */
+export async function updatePendingCorrection(database, correctionId, changes) {
+  const rowCount = await database('corrections')
+    .where({ id: correctionId, status: 'pending' })
+    .update(changes);
+  return rowCount === 1;
+}

@@ -1,0 +1,42 @@
+import { map, pick, truncate } from 'lodash-es';
+import { createPage, decodeCursor } from '../../database/pagination.js';
+import { toCampsiteReference } from '../reports/reportCaseList.js';
+import * as moderationQueries from './moderationQueries.js';
+
+const MAX_EXCERPT_LENGTH = 140;
+
+/** The log stores ids only, so it keeps neither a deleted user's nickname nor deleted text. */
+export function createActionLog({ database, clock, userService, campsiteService, reportService }) {
+  async function toActions(rows) {
+    const [usersById, campsitesById, targetsById] = await Promise.all([
+      userService.getAuthorsById(rows.flatMap((row) => [row.moderatorId, row.userId])),
+      campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId')),
+      reportService.getTargetsById(rows.filter((row) => row.targetId)),
+    ]);
+    return rows.map((row) => {
+      const target = targetsById.get(row.targetId);
+      return {
+        ...pick(row, ['id', 'kind', 'targetType', 'targetId', 'changedFields', 'createdAt']),
+        moderator: usersById.get(row.moderatorId) ?? null,
+        user: usersById.get(row.userId) ?? null,
+        campsite: toCampsiteReference(campsitesById.get(row.campsiteId)),
+        excerpt: target ? truncate(target.text, { length: MAX_EXCERPT_LENGTH }) : null,
+      };
+    });
+  }
+
+  return {
+    /** `action` is `{ kind, moderatorId }` with the ids of the user, campsite or target affected. */
+    recordAction(transaction, action) {
+      const createdAt = clock.getCurrentTime();
+      return moderationQueries.insertAction(transaction, { ...action, createdAt });
+    },
+
+    async listActions({ cursor, limit }) {
+      const [beforeId] = decodeCursor(cursor, ['integer']) ?? [];
+      const rows = await moderationQueries.listActions(database, { beforeId, limit: limit + 1 });
+      const page = createPage(rows, limit, (row) => [row.id]);
+      return { ...page, items: await toActions(page.items) };
+    },
+  };
+}

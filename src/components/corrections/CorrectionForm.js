@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CORRECTION_FIELD_ICONS, CORRECTION_FIELDS } from '../../config/correctionFields';
+import { MAX_CORRECTION_LENGTH, useCorrectionForm } from '../../hooks/useCorrectionForm';
+import Button from '../common/Button';
+import ConfirmDialog from '../common/ConfirmDialog';
+import ErrorNotice from '../common/ErrorNotice';
+import FooterBar from '../common/FooterBar';
+import FormScrollView from '../common/FormScrollView';
+import FormTextField from '../common/FormTextField';
+import Notice from '../common/Notice';
+import OfflineBanner from '../common/OfflineBanner';
+import PhotoAttachmentField from '../photos/PhotoAttachmentField';
+import CurrentValue from './CurrentValue';
+import FormSelectField from './FormSelectField';
+
+/** `onDiscarded` must remount the form, which then starts without its draft. */
+export default function CorrectionForm({ campsite, initialField, onSent, onDiscarded }) {
+  const { t } = useTranslation();
+  const form = useCorrectionForm({ campsiteId: campsite.id, initialField, onSent });
+  const { control, field, photoAttachments } = form;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function discardDraft() {
+    form.clearDraft();
+    onDiscarded();
+  }
+
+  return (
+    <>
+      <OfflineBanner message={t('corrections.form.offline')} />
+      <FormScrollView>
+        {form.isDraftRestored && (
+          <Notice
+            icon="document-text-outline"
+            message={t('corrections.form.draftRestored')}
+            action={{
+              label: t('corrections.form.discardDraft'),
+              onPress: () => setIsConfirmingDiscard(true),
+            }}
+          />
+        )}
+        <FormSelectField
+          control={control}
+          name="field"
+          label={t('corrections.form.field')}
+          placeholder={t('corrections.form.fieldPlaceholder')}
+          options={CORRECTION_FIELDS.map((value) => ({
+            value,
+            label: t(`corrections.fields.${value}`),
+            icon: CORRECTION_FIELD_ICONS[value],
+          }))}
+        />
+        <CurrentValue campsite={campsite} field={field} />
+        <FormTextField
+          control={control}
+          name="text"
+          label={t('corrections.form.text')}
+          placeholder={t([`corrections.prompts.${field}`, 'corrections.prompts.other'])}
+          characterLimit={MAX_CORRECTION_LENGTH}
+          multiline
+        />
+        <PhotoAttachmentField photoAttachments={photoAttachments} />
+      </FormScrollView>
+      <FooterBar>
+        <ErrorNotice error={form.error} />
+        <Button
+          label={t(
+            photoAttachments.isUploading ? 'corrections.form.uploading' : 'corrections.form.send',
+          )}
+          isDisabled={photoAttachments.hasFailedUpload}
+          isLoading={form.isSending || photoAttachments.isUploading}
+          onPress={form.submitForm}
+        />
+      </FooterBar>
+      <ConfirmDialog
+        isOpen={isConfirmingDiscard}
+        title={t('corrections.form.discardTitle')}
+        message={t('corrections.form.discardMessage')}
+        confirmLabel={t('corrections.form.discardConfirm')}
+        onConfirm={discardDraft}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

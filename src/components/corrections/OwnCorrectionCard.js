@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { baseApi } from '../../services/baseApi';
+import { layout } from '../../styles/layout';
+import { colors } from '../../styles/tokens';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Pill from '../common/Pill';
+import ScalePressable from '../common/ScalePressable';
+import CorrectionHeading from './CorrectionHeading';
+import LabelledBlock from './LabelledBlock';
+import PhotoThumbnails from './PhotoThumbnails';
+
+const STATUS_COLORS = {
+  pending: colors.accentBright,
+  accepted: colors.success,
+  rejected: colors.secondaryText,
+};
+
+export default function OwnCorrectionCard({ correction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { campsite, status, text, photos, reviewNote } = correction;
+
+  function openCampsite() {
+    // The cached campsite can be older than the moderator's change.
+    if (status === 'accepted') dispatch(baseApi.util.invalidateTags(['Campsite']));
+    navigation.navigate('CampsiteDetail', { campsiteId: campsite.id });
+  }
+
+  return (
+    <Card style={layout.stack}>
+      <ScalePressable role="link" pressedScale={0.98} onPress={openCampsite}>
+        <CorrectionHeading correction={correction}>
+          <Pill label={t(`corrections.statuses.${status}`)} color={STATUS_COLORS[status]} />
+        </CorrectionHeading>
+      </ScalePressable>
+      <AppText>{text}</AppText>
+      <PhotoThumbnails photos={photos} />
+      {reviewNote && (
+        <LabelledBlock label={t('corrections.own.reply')} tint={colors.info}>
+          <AppText>{reviewNote}</AppText>
+        </LabelledBlock>
+      )}
+    </Card>
+  );
+}
