@@ -1,1 +1,3 @@
-export const map = {};
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+
+export const map = { MapView, Marker, UrlTile };

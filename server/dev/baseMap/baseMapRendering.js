@@ -10,7 +10,7 @@ import {
 import { CITIES } from './cities.js';
 
 // Land and coast are lighter than on a plain dark map, so that they read through the overlay.
-const COLORS = { sea: '#0B0D14', land: '#3A3D4A', coast: '#D5D9E6', label: '#FFFFFF' };
+const COLORS = { sea: '#080A10', land: '#454958', coast: '#E4E7F0', label: '#FFFFFF' };
 const MIN_LABEL_ZOOM = 8;
 
 const require = createRequire(import.meta.url);

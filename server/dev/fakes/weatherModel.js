@@ -13,7 +13,7 @@ const CYCLONE_SPACING_DEGREES = 4.6;
 const CYCLONE_TRACK_LATS = [38.2, 33.4];
 const CYCLONE_RADIUS_DEGREES = 1.05;
 const CYCLONE_INFLOW_RADIANS = 0.35;
-const PREVAILING_WIND = { windU: 1.5, windV: -0.3 };
+const PREVAILING_WIND = { windU: 1.7, windV: -0.3 };
 
 function getGaussian(distance, standardDeviation) {
   return Math.exp(-0.5 * (distance / standardDeviation) ** 2);
@@ -36,7 +36,7 @@ function listNearbyCyclones(epochHours) {
     return {
       lat: CYCLONE_TRACK_LATS[Math.abs(index) % 2] + 0.12 * lngOffset + 0.3 * Math.sin(2.4 * index),
       lng: REFERENCE_LNG + lngOffset,
-      maxWindSpeed: 12.5 + 1.5 * Math.sin(1.3 * index),
+      maxWindSpeed: 10.3 + 1.2 * Math.sin(1.3 * index),
       maxPrecipMmPerHour: 10 + 3 * Math.cos(1.9 * index),
     };
   });
@@ -81,7 +81,7 @@ export function getModelWeather({ lat, lng, timeMs }) {
   return {
     windU,
     windV,
-    windGust: 1.1 + 1.32 * Math.hypot(windU, windV) + 0.15 * precipMmPerHour,
+    windGust: 0.9 + 1.58 * Math.hypot(windU, windV) + 0.15 * precipMmPerHour,
     precipMmPerHour,
     tempC:
       13 +

@@ -12,7 +12,7 @@ const PNG_COMPRESSION_LEVEL = 4;
 
 /** The overlay thins from zoom 8 to 12, where the base map's roads and names matter more. */
 function getZoomOpacity(z) {
-  return 0.72 - 0.075 * clamp(z - 8, 0, 4);
+  return 0.66 - 0.06 * clamp(z - 8, 0, 4);
 }
 
 /** Rises smoothly from 0 at `min` and `max` to 1 at EDGE_FADE_DEGREES inside them. */
