@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../components/common/EmptyState';
+import ErrorState from '../components/common/ErrorState';
+import Screen from '../components/common/Screen';
+import ScreenHeader from '../components/common/ScreenHeader';
+import PostDetail from '../components/community/PostDetail';
+import PostDetailSkeleton from '../components/community/PostDetailSkeleton';
+import { useBlockedUserIds } from '../hooks/useBlockedUserIds';
+import { usePost } from '../hooks/usePost';
+
+export default function PostDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { postId, commentId } = route.params;
+  const { post, savedAt, error, refetch } = usePost(postId);
+  const isAuthorBlocked = useBlockedUserIds().has(post?.author?.id);
+
+  if (post && !isAuthorBlocked) {
+    return (
+      <PostDetail
+        key={postId}
+        post={post}
+        savedAt={savedAt}
+        initialCommentId={commentId}
+        onRefresh={refetch}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.Community')} />
+      {isAuthorBlocked && (
+        <EmptyState
+          scene="valley"
+          icon="ban-outline"
+          title={t('community.post.blockedTitle')}
+          message={t('community.post.blockedMessage')}
+          action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+        />
+      )}
+      {!post && (error ? <ErrorState error={error} onRetry={refetch} /> : <PostDetailSkeleton />)}
+    </Screen>
+  );
+}
