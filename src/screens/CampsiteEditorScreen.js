@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import CampsiteEditorForm from '../components/campsiteEditor/CampsiteEditorForm';
 import ErrorState from '../components/common/ErrorState';
-import FormSkeleton from '../components/corrections/FormSkeleton';
+import FormSkeleton from '../components/forms/FormSkeleton';
 import ModeratorScreen from '../components/moderation/ModeratorScreen';
 import { useModeratorQueryOptions } from '../hooks/useModerator';
 import { useGetEditableCampsiteQuery } from '../services/campsiteEditorApi';

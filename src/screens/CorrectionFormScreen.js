@@ -6,7 +6,7 @@ import MembersOnly from '../components/common/MembersOnly';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import CorrectionForm from '../components/corrections/CorrectionForm';
-import FormSkeleton from '../components/corrections/FormSkeleton';
+import FormSkeleton from '../components/forms/FormSkeleton';
 import { CORRECTION_FIELDS } from '../config/correctionFields';
 import { useCampsite } from '../hooks/useCampsite';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ErrorState from '../components/common/ErrorState';
-import FormSkeleton from '../components/corrections/FormSkeleton';
+import FormSkeleton from '../components/forms/FormSkeleton';
 import CorrectionReviewForm from '../components/moderation/CorrectionReviewForm';
 import ModeratorScreen from '../components/moderation/ModeratorScreen';
 import { useModeratorQueryOptions } from '../hooks/useModerator';

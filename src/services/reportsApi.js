@@ -4,7 +4,7 @@ import { baseApi, createPagedQuery } from './baseApi';
 
 const getBlockTags = (_result, error) => (error ? [] : ['BlockedUser', 'UserContent']);
 
-const reportsApi = baseApi
+export const reportsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['BlockedUser', 'Moderation'] })
   .injectEndpoints({
     endpoints: (build) => ({

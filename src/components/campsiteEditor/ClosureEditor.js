@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CORRECTION_FIELD_ICONS } from '../../config/correctionFields';
-import FormDateField from './FormDateField';
-import FormSwitchField from './FormSwitchField';
+import FormDateField from '../forms/FormDateField';
+import FormSwitchField from '../forms/FormSwitchField';
 
 export default function ClosureEditor({ control }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatTimeInput } from '../../utils/campsiteFormValues';
 import FormTextField from '../common/FormTextField';
-import FormDateField from './FormDateField';
+import FormDateField from '../forms/FormDateField';
 
 export default function OpeningEditor({ control }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { socialLinkSchema } from '../../utils/campsiteFormSchemas';
 import Button from '../common/Button';
 import FormTextField from '../common/FormTextField';
-import FormUrlField from './FormUrlField';
+import FormUrlField from '../forms/FormUrlField';
 import LinkKindField from './LinkKindField';
 
 export default function SocialLinkForm({ link, onSubmit }) {

@@ -1,25 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CORRECTION_FIELD_ICONS, CORRECTION_FIELDS } from '../../config/correctionFields';
 import { MAX_CORRECTION_LENGTH, useCorrectionForm } from '../../hooks/useCorrectionForm';
 import Button from '../common/Button';
-import ConfirmDialog from '../common/ConfirmDialog';
 import ErrorNotice from '../common/ErrorNotice';
 import FooterBar from '../common/FooterBar';
 import FormScrollView from '../common/FormScrollView';
 import FormTextField from '../common/FormTextField';
-import Notice from '../common/Notice';
 import OfflineBanner from '../common/OfflineBanner';
+import RestoredDraftNotice from '../community/RestoredDraftNotice';
+import FormSelectField from '../forms/FormSelectField';
 import PhotoAttachmentField from '../photos/PhotoAttachmentField';
 import CurrentValue from './CurrentValue';
-import FormSelectField from './FormSelectField';
 
 /** `onDiscarded` must remount the form, which then starts without its draft. */
 export default function CorrectionForm({ campsite, initialField, onSent, onDiscarded }) {
   const { t } = useTranslation();
   const form = useCorrectionForm({ campsiteId: campsite.id, initialField, onSent });
   const { control, field, photoAttachments } = form;
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function discardDraft() {
     form.clearDraft();
@@ -30,16 +27,7 @@ export default function CorrectionForm({ campsite, initialField, onSent, onDisca
     <>
       <OfflineBanner message={t('corrections.form.offline')} />
       <FormScrollView>
-        {form.isDraftRestored && (
-          <Notice
-            icon="document-text-outline"
-            message={t('corrections.form.draftRestored')}
-            action={{
-              label: t('corrections.form.discardDraft'),
-              onPress: () => setIsConfirmingDiscard(true),
-            }}
-          />
-        )}
+        {form.isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
         <FormSelectField
           control={control}
           name="field"
@@ -73,14 +61,6 @@ export default function CorrectionForm({ campsite, initialField, onSent, onDisca
           onPress={form.submitForm}
         />
       </FooterBar>
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        title={t('corrections.form.discardTitle')}
-        message={t('corrections.form.discardMessage')}
-        confirmLabel={t('corrections.form.discardConfirm')}
-        onConfirm={discardDraft}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </>
   );
 }

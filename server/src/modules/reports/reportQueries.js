@@ -1,8 +1,8 @@
+import { acquireTransactionLock } from '../../database/locks.js';
+
 /** Serializes the reports and reviews of one target until the transaction ends. */
-export async function lockTarget(transaction, targetId) {
-  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [
-    `report:${targetId}`,
-  ]);
+export function lockTarget(transaction, targetId) {
+  return acquireTransactionLock(transaction, `report:${targetId}`);
 }
 
 export function findCase(database, conditions) {

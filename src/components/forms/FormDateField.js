@@ -6,7 +6,7 @@ import { formatSeoulTime, getSeoulDate } from '../../utils/seoulTime';
 import MonthCalendar from '../calendar/MonthCalendar';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
-import SelectButton from '../corrections/SelectButton';
+import SelectButton from './SelectButton';
 
 /** The react-hook-form field `name` holds a Seoul date from today on, as YYYY-MM-DD, or null. */
 export default function FormDateField({ control, name, label }) {
