@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { weatherApi } from '../services/weatherApi';
 
 /** A forecast takes about 10 KB of storage. */
-export const MAX_CACHED_FORECAST_COUNT = 30;
+const MAX_CACHED_FORECAST_COUNT = 30;
 
 /** The latest responses as `{ campsiteId, forecast }`, newest first, for use offline. */
 export const forecastCacheSlice = createSlice({

@@ -11,7 +11,7 @@ export const CHART_HEIGHT = STRIP_TOP + STRIP_HEIGHT + 18;
 
 const PLOT_HEIGHT = PLOT_BOTTOM - PLOT_TOP;
 const SPEED_HEADROOM_MPS = 2;
-const MAX_RAIN_BAR_HEIGHT = PLOT_HEIGHT * 0.55;
+const MAX_RAIN_BAR_HEIGHT = PLOT_HEIGHT * 0.45;
 /** Keeps a drizzle from filling the whole rain axis. */
 const MIN_RAIN_AXIS_MM = 4;
 

@@ -32,12 +32,12 @@ export function formatHour(time, currentTime) {
   return `${formatDayName(time, currentTime, 'weekdayDayMonth')} ${formatSeoulTime(time, 'time')}`;
 }
 
-/** Returns "today", "tomorrow" or "Sun 16", for use inside a sentence. */
+/** Returns "today", "tomorrow" or "Sunday", for use inside a sentence. */
 export function formatUpcomingDay(time, currentTime) {
   const date = getSeoulDate(time);
   if (date === getSeoulDate(currentTime)) return i18n.t('weather.today');
   if (date === getSeoulDate(currentTime, 1)) return i18n.t('weather.tomorrow');
-  return formatSeoulTime(time, 'weekdayDay');
+  return formatSeoulTime(time, 'fullWeekday');
 }
 
 /** Returns the span of consecutive `hours`: "today, 16:00–21:00" or "today 22:00 – tomorrow 03:00". */
@@ -78,6 +78,7 @@ export function describeHour(hour, currentTime) {
 /** Returns a screen reader's text for a WeatherDay. */
 export function describeDay(day, currentTime) {
   return describeValues(formatDayName(day.date, currentTime, 'fullDay'), day.maxWindGust, [
+    ['cutoff', day.cutoffTime ?? null, (time) => formatSeoulTime(time, 'time')],
     ['maxGust', day.maxWindGust, formatWholeWindSpeed],
     ['rain', day.precipMm, formatPrecipitation],
     ['minTemperature', day.minTempC, formatTemperature],

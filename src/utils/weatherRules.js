@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
@@ -92,14 +93,14 @@ export function listTodayHours(hours) {
 }
 
 /**
- * Summarizes `hours` by date. Unlike `dailyForecasts`, the last day ends where the hours end, so
- * a day card never shows a value that the chart and the table lack.
+ * Summarizes `hours` by date. `cutoffTime` is the last hour of a day that is not covered to its end.
  * @param {WeatherHour[]} hours
  */
 export function summarizeDays(hours) {
   const hoursByDate = groupBy(hours, (hour) => getSeoulDate(hour.time));
   return Object.entries(hoursByDate).map(([date, dayHours]) => ({
     date,
+    cutoffTime: getSeoulHour(dayHours.at(-1).time) < 23 ? dayHours.at(-1).time : null,
     maxWindGust: getMaxValue(dayHours, 'windGust'),
     precipMm: dayHours.some((hour) => hour.precipMm === null) ? null : sumBy(dayHours, 'precipMm'),
     maxHourlyPrecipMm: getMaxValue(dayHours, 'precipMm'),
@@ -129,7 +130,13 @@ export function getRemainingForecast(forecast, currentHourMs) {
     (hour) => Date.parse(hour.time) >= currentHourMs,
   );
   if (hourlyForecasts.length === 0) return null;
-  const [firstDay] = summarizeDays(hourlyForecasts);
-  const laterDays = forecast.dailyForecasts.filter((day) => day.date > firstDay.date);
-  return { ...forecast, hourlyForecasts, dailyForecasts: [firstDay, ...laterDays] };
+  // Days are rebuilt from the hours where possible, so that they omit the past hours too.
+  const summariesByDate = keyBy(
+    summarizeDays(hourlyForecasts).filter((day) => !day.cutoffTime),
+    'date',
+  );
+  const dailyForecasts = forecast.dailyForecasts
+    .filter((day) => day.date >= getSeoulDate(currentHourMs))
+    .map((day) => summariesByDate[day.date] ?? day);
+  return { ...forecast, hourlyForecasts, dailyForecasts };
 }

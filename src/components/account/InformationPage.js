@@ -17,7 +17,7 @@ export default function InformationPage({ title, introduction, footer, children 
         </AppText>
         {children}
       </ScrollView>
-      {footer && <FooterBar>{footer}</FooterBar>}
+      {footer && <FooterBar style={layout.stack}>{footer}</FooterBar>}
     </Screen>
   );
 }

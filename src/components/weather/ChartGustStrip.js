@@ -7,8 +7,6 @@ import { WIND_ARROW_PATH } from './WindArrow';
 
 const ARROW_INTERVAL_HOURS = 4;
 const ARROW_Y = STRIP_TOP + STRIP_HEIGHT / 2;
-/** Below this speed the scale's colour is too dark for a dark arrow. */
-const MIN_DARK_ARROW_SPEED_MPS = 4;
 
 /** Each hour's gust as its colour on the map, with arrows for the wind direction. */
 export default function ChartGustStrip({ hours, geometry: { width, getX } }) {
@@ -31,13 +29,16 @@ export default function ChartGustStrip({ hours, geometry: { width, getX } }) {
         </LinearGradient>
       </Defs>
       <Rect y={STRIP_TOP} width={width} height={STRIP_HEIGHT} rx={5} fill={`url(#${gradientId})`} />
-      {arrows.map(({ time, x, windDirection, windGust }) => (
+      {arrows.map(({ time, x, windDirection }) => (
         <Path
           key={time}
           d={WIND_ARROW_PATH}
-          fill={windGust >= MIN_DARK_ARROW_SPEED_MPS ? colors.background : colors.text}
-          fillOpacity={0.8}
-          transform={`translate(${x} ${ARROW_Y}) rotate(${windDirection}) scale(0.85)`}
+          fill={colors.text}
+          stroke={colors.background}
+          strokeOpacity={0.7}
+          strokeWidth={0.7}
+          strokeLinejoin="round"
+          transform={`translate(${x} ${ARROW_Y}) rotate(${windDirection})`}
         />
       ))}
     </G>

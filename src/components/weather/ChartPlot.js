@@ -1,23 +1,17 @@
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Defs, Line, LinearGradient, Path, Rect, Stop, Svg, Text } from 'react-native-svg';
-import { colors, fonts } from '../../styles/tokens';
+import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 import { CHART_HEIGHT } from '../../utils/forecastChartGeometry';
-import { STRONG_GUST_THRESHOLD_MPS } from '../../utils/weatherRules';
 import { WIND_SCALE } from '../../utils/weatherScales';
 import ChartGustStrip from './ChartGustStrip';
+import ChartThreshold from './ChartThreshold';
 import ChartTimeAxis from './ChartTimeAxis';
 import { SERIES_COLORS } from './weatherColors';
 
 const MAX_SCALE_SPEED_MPS = WIND_SCALE.at(-1).value;
-const THRESHOLD_LABEL_WIDTH = 46;
-const THRESHOLD_LABEL_HEIGHT = 16;
 
 function ChartPlot({ hours, geometry }) {
-  const { t } = useTranslation();
   const gradientId = useId();
   const { width, getY } = geometry;
-  const thresholdY = getY(STRONG_GUST_THRESHOLD_MPS);
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>
@@ -46,13 +40,6 @@ function ChartPlot({ hours, geometry }) {
       <ChartTimeAxis hours={hours} geometry={geometry} />
       <Path d={geometry.gustAreaPath} fill={`url(#${gradientId})`} />
       <Path d={geometry.rainBarsPath} fill={SERIES_COLORS.precipMm} />
-      <Line
-        x2={width - THRESHOLD_LABEL_WIDTH}
-        y1={thresholdY}
-        y2={thresholdY}
-        stroke={colors.danger}
-        strokeDasharray="3 4"
-      />
       <Path
         d={geometry.windLinePath}
         fill="none"
@@ -60,25 +47,7 @@ function ChartPlot({ hours, geometry }) {
         strokeWidth={1.5}
       />
       <Path d={geometry.gustLinePath} fill="none" stroke={SERIES_COLORS.windGust} strokeWidth={2} />
-      <Rect
-        x={width - THRESHOLD_LABEL_WIDTH}
-        y={thresholdY - THRESHOLD_LABEL_HEIGHT / 2}
-        width={THRESHOLD_LABEL_WIDTH}
-        height={THRESHOLD_LABEL_HEIGHT}
-        rx={THRESHOLD_LABEL_HEIGHT / 2}
-        fill={colors.cardBackground}
-        fillOpacity={0.85}
-      />
-      <Text
-        x={width - THRESHOLD_LABEL_WIDTH / 2}
-        y={thresholdY + 4}
-        textAnchor="middle"
-        fontSize={11}
-        fill={colors.danger}
-        {...fonts.semiBold}
-      >
-        {`${STRONG_GUST_THRESHOLD_MPS} ${t('weather.units.speed')}`}
-      </Text>
+      <ChartThreshold geometry={geometry} />
       <ChartGustStrip hours={hours} geometry={geometry} />
     </Svg>
   );

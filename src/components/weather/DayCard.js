@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../styles/tokens';
-import { formatDayName } from '../../utils/seoulTime';
+import { formatDayName, formatSeoulTime } from '../../utils/seoulTime';
 import {
   describeDay,
   formatPrecipitation,
@@ -40,9 +40,15 @@ export default function DayCard({ day, isSelected, onPress }) {
       >
         {formatWholeWindSpeed(day.maxWindGust)}
       </ValueText>
-      <ValueLabel color={colors.text}>
-        {formatTemperature(day.minTempC)} / {formatTemperature(day.maxTempC)}
-      </ValueLabel>
+      {day.cutoffTime ? (
+        <ValueLabel>
+          {t('weather.cutoff', { time: formatSeoulTime(day.cutoffTime, 'time') })}
+        </ValueLabel>
+      ) : (
+        <ValueLabel color={colors.text}>
+          {formatTemperature(day.minTempC)} / {formatTemperature(day.maxTempC)}
+        </ValueLabel>
+      )}
       <ValueLabel color={getRainTextColor(day.precipMm)}>
         {formatPrecipitation(day.precipMm)} {t('weather.units.precipitation')}
       </ValueLabel>

@@ -42,7 +42,7 @@ export const outlookColumnStyles = StyleSheet.create({
   date: { width: 68 },
   gust: { flex: 1 },
   rain: { width: 32, alignItems: 'flex-end' },
-  temperature: { flex: 1.9, alignItems: 'flex-end', marginLeft: spacing.md },
+  temperature: { flex: 1.9, alignItems: 'center', marginLeft: spacing.lg },
 });
 
 const styles = StyleSheet.create({

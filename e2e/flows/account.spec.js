@@ -1,0 +1,42 @@
+import { expect, test } from '../support/fixtures';
+
+const campsiteId = '00000000-0000-4000-8000-000000000002';
+const checkIn = '2027-08-23';
+
+async function watchCampsite(member, pushToken) {
+  await member.api.put('/me/push-token', { token: pushToken, platform: 'ios', locale: 'en' });
+  await member.api.post('/alerts', { campsiteId, kind: 'vacancy', checkIn, nights: 1 });
+}
+
+test('acceptance check 12: a deleted account is signed out, anonymous and gets no push', async ({
+  page,
+  api,
+  createMember,
+  setClock,
+}) => {
+  await setClock('2027-05-14T10:00:00+09:00');
+  const member = await createMember({ page, nickname: 'last_ember' });
+  await watchCampsite(await createMember({ nickname: 'last_ember' }), 'deleted-member-token');
+  await watchCampsite(await createMember({ nickname: 'still_here' }), 'remaining-member-token');
+  const post = await member.api.post('/posts', {
+    kind: 'board',
+    title: 'Farewell',
+    body: 'Thanks!',
+  });
+  await api.post('/dev/poll');
+
+  await page.goto('/my');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+
+  await page.goto(`/posts/${post.id}`);
+  await expect(page.getByText('Deleted user').filter({ visible: true })).toBeVisible();
+
+  const earlierPushCount = (await api.get('/dev/pushes')).items.length;
+  await api.put('/dev/availability', { campsiteId, date: checkIn, zone: 'Deck A', freeCount: 2 });
+  await api.post('/dev/poll');
+  const pushTokens = (await api.get('/dev/pushes')).items.map((push) => push.userToken);
+  expect(pushTokens.slice(earlierPushCount)).toEqual(['remaining-member-token']);
+});
