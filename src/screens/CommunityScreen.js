@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/common/Screen';
 import TabHeader from '../components/common/TabHeader';
-import ComposeButton from '../components/community/ComposeButton';
 import FeedFilters from '../components/community/FeedFilters';
 import PostFeed from '../components/community/PostFeed';
 import PostKindTabs from '../components/community/PostKindTabs';
@@ -32,7 +31,6 @@ export default function CommunityScreen({ navigation }) {
       <PostKindTabs kind={kind} onSelect={setKind} />
       <FeedFilters kind={kind} filters={filters} onChange={setFilters} />
       <PostFeed kind={kind} filters={filters} onClearFilters={() => setFilters(DEFAULT_FILTERS)} />
-      <ComposeButton kind={kind} topic={filters.topic} />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ export default function PostDetailScreen({ navigation, route }) {
         key={postId}
         post={post}
         savedAt={savedAt}
+        refreshError={error}
         initialCommentId={commentId}
         onRefresh={refetch}
       />

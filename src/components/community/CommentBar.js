@@ -10,6 +10,7 @@ import Button from '../common/Button';
 import Composer from '../common/Composer';
 import ErrorNotice from '../common/ErrorNotice';
 import FooterBar from '../common/FooterBar';
+import Notice from '../common/Notice';
 import CommentReplyTarget from './CommentReplyTarget';
 
 /**
@@ -55,7 +56,10 @@ export default function CommentBar({ ref, postId, onSent }) {
 
   return (
     <FooterBar>
-      <ErrorNotice error={error} />
+      {isOnline && <ErrorNotice error={error} />}
+      {!isOnline && draft.text !== '' && (
+        <Notice icon="cloud-offline-outline" message={t('community.comments.offline')} />
+      )}
       {draft.parent && (
         <CommentReplyTarget comment={draft.parent} onCancel={() => updateDraft({ parent: null })} />
       )}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { layout } from '../../styles/layout';
 import { colors, spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
 import Divider from '../common/Divider';
+import ErrorNotice from '../common/ErrorNotice';
 import LinkifiedText from '../common/LinkifiedText';
 import Notice from '../common/Notice';
 import OfflineBanner from '../common/OfflineBanner';
@@ -15,12 +17,14 @@ import RecipeIngredients from './RecipeIngredients';
 import RecipeInstructions from './RecipeInstructions';
 
 /** Everything between a post's photos and its first comment. */
-export default function PostContent({ post, savedAt, onCommentPress }) {
+export default function PostContent({ post, savedAt, refreshError, onRetry, onCommentPress }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
 
   return (
     <View style={[layout.stack, layout.gutter, styles.content]}>
       <OfflineBanner savedAt={savedAt} style={styles.banner} />
+      {isOnline && <ErrorNotice error={refreshError} onRetry={onRetry} />}
       {post.hidden && (
         <Notice
           icon="eye-off-outline"

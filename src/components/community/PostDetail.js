@@ -17,7 +17,7 @@ const GALLERY_ASPECT_RATIOS = { board: 1.25, recipe: 1.05 };
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 
 /** A loaded post with its comments. `initialCommentId` names a comment to scroll to. */
-export default function PostDetail({ post, savedAt, initialCommentId, onRefresh }) {
+export default function PostDetail({ post, savedAt, refreshError, initialCommentId, onRefresh }) {
   const { t } = useTranslation();
   const { runAsMember } = useSignIn();
   const { width } = useWindowDimensions();
@@ -54,7 +54,13 @@ export default function PostDetail({ post, savedAt, initialCommentId, onRefresh 
         ListHeaderComponent={
           <>
             {hasPhotos && <PostGallery photos={post.photos} height={galleryHeight} />}
-            <PostContent post={post} savedAt={savedAt} onCommentPress={() => startComment(null)} />
+            <PostContent
+              post={post}
+              savedAt={savedAt}
+              refreshError={refreshError}
+              onRetry={onRefresh}
+              onCommentPress={() => startComment(null)}
+            />
           </>
         }
       />

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenCompose } from '../../hooks/useOpenCompose';
 import EmptyState from '../common/EmptyState';
-import { COMPOSE_BUTTON_INSET } from './ComposeButton';
 import PostList from './PostList';
 
 /** The list of the Community tab. */
@@ -14,17 +13,23 @@ export default function PostFeed({ kind, filters, onClearFilters }) {
   useScrollToTop(listRef);
   const isPopular = filters.sort === 'popular';
   const isFiltered = isPopular || Boolean(filters.topic ?? filters.maxCookMinutes);
+  const composeParams = { kind, topic: filters.topic };
+  const writeAction = {
+    label: t(`community.writeAction.${kind}`),
+    onPress: () => openCompose(composeParams),
+  };
 
   const emptyStateProps = isFiltered
     ? {
         title: t('community.empty.filtered.title'),
         message: t(`community.empty.filtered.${isPopular ? 'popularMessage' : 'message'}`),
         action: { label: t('community.empty.filtered.action'), onPress: onClearFilters },
+        secondaryAction: writeAction,
       }
     : {
         title: t(`community.empty.${kind}.title`),
         message: t(`community.empty.${kind}.message`),
-        action: { label: t(`community.writeAction.${kind}`), onPress: () => openCompose({ kind }) },
+        action: writeAction,
       };
 
   return (
@@ -32,7 +37,7 @@ export default function PostFeed({ kind, filters, onClearFilters }) {
       ref={listRef}
       parameters={{ kind, ...filters }}
       hasOfflineFallback={!isFiltered}
-      bottomPadding={COMPOSE_BUTTON_INSET}
+      composeParams={composeParams}
       emptyState={
         <EmptyState
           scene={kind === 'recipe' ? 'forest' : 'mountain'}

@@ -22,6 +22,8 @@ export default function PostForm({ title, post, onSaved, onDraftDiscarded }) {
   const form = usePostForm(post, onSaved);
   const { control } = form;
   const { kind } = post;
+  const isRecipe = kind === 'recipe';
+  const photoField = <PhotoAttachmentField photoAttachments={form.photoAttachments} />;
 
   function discardDraft() {
     form.clearDraft();
@@ -42,7 +44,7 @@ export default function PostForm({ title, post, onSaved, onDraftDiscarded }) {
       <ErrorNotice error={form.error} style={styles.error} />
       <FormScrollView>
         {form.isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
-        {kind === 'board' && <TopicField control={control} />}
+        {isRecipe ? photoField : <TopicField control={control} />}
         <FormTextField
           control={control}
           name="title"
@@ -52,9 +54,9 @@ export default function PostForm({ title, post, onSaved, onDraftDiscarded }) {
           readOnly={form.isSubmitting}
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus(kind === 'recipe' ? 'cookMinutes' : 'body')}
+          onSubmitEditing={() => form.setFocus(isRecipe ? 'cookMinutes' : 'body')}
         />
-        {kind === 'recipe' && <RecipeFields control={control} setFocus={form.setFocus} />}
+        {isRecipe && <RecipeFields control={control} setFocus={form.setFocus} />}
         <FormTextField
           multiline
           // The field grows with its text, so that the form keeps the caret above the keyboard.
@@ -66,7 +68,7 @@ export default function PostForm({ title, post, onSaved, onDraftDiscarded }) {
           characterLimit={MAX_BODY_LENGTH}
           readOnly={form.isSubmitting}
         />
-        <PhotoAttachmentField photoAttachments={form.photoAttachments} />
+        {!isRecipe && photoField}
         <CampsiteTagField control={control} />
       </FormScrollView>
     </Screen>

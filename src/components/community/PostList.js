@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePostList } from '../../hooks/usePostList';
+import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import PagedList from '../common/PagedList';
 import SectionHeader from '../common/SectionHeader';
+import ComposeButton, { COMPOSE_BUTTON_INSET } from './ComposeButton';
 import PostCard from './PostCard';
 import PostListSkeleton from './PostListSkeleton';
 import RecipeCard from './RecipeCard';
@@ -26,24 +28,38 @@ const GRID_LAYOUT = {
   ItemSeparatorComponent: null,
 };
 
-/** The posts that `parameters` select, as cards or a grid of recipes. Other props go to PagedList. */
-export default function PostList({ parameters, hasOfflineFallback = false, ...listProps }) {
+/**
+ * The posts that `parameters` select, as cards or a grid of recipes. `composeParams` adds a
+ * ComposeButton, except over the empty and error states. Other props go to PagedList.
+ */
+export default function PostList({
+  parameters,
+  composeParams,
+  hasOfflineFallback = false,
+  ...listProps
+}) {
   const { t } = useTranslation();
   const { query, isFallback } = usePostList(parameters, hasOfflineFallback);
+  const hasPosts = query.currentData?.pages[0].items.length > 0;
+  const isLoading = !query.currentData && query.isFetching;
 
   return (
-    <PagedList
-      // Each selection starts at the top.
-      key={JSON.stringify(parameters)}
-      query={query}
-      ListHeaderComponent={
-        isFallback ? (
-          <SectionHeader title={t('community.recentlyOpened')} style={styles.header} />
-        ) : null
-      }
-      {...(parameters.kind === 'recipe' ? GRID_LAYOUT : CARD_LAYOUT)}
-      {...listProps}
-    />
+    <View style={layout.fill}>
+      <PagedList
+        // Each selection starts at the top.
+        key={JSON.stringify(parameters)}
+        query={query}
+        bottomPadding={composeParams && COMPOSE_BUTTON_INSET}
+        ListHeaderComponent={
+          isFallback ? (
+            <SectionHeader title={t('community.recentlyOpened')} style={styles.header} />
+          ) : null
+        }
+        {...(parameters.kind === 'recipe' ? GRID_LAYOUT : CARD_LAYOUT)}
+        {...listProps}
+      />
+      {composeParams && (hasPosts || isLoading) && <ComposeButton {...composeParams} />}
+    </View>
   );
 }
 

@@ -13,15 +13,15 @@ function PostSearchResults({ kind, query, onSuggestionSelect }) {
   // Aligned to the top, because the keyboard covers the lower half of the screen.
   const suggestions = (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.scrollContent}>
-      {query !== '' && (
-        <EmptyState
-          isCompact
-          scene="forest"
-          icon="search"
-          title={t('community.search.emptyTitle', { query })}
-          message={t('community.search.emptyMessage')}
-        />
-      )}
+      <EmptyState
+        isCompact
+        scene="forest"
+        icon="search"
+        title={
+          query ? t('community.search.emptyTitle', { query }) : t(`community.search.open.${kind}`)
+        }
+        message={t(query ? 'community.search.emptyMessage' : `community.search.hint.${kind}`)}
+      />
       <SectionHeader title={t('community.search.suggestionsTitle')} />
       <ChipGroup
         values={t(`community.search.suggestions.${kind}`).split(', ')}
