@@ -1,0 +1,30 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+export const ENTRY_POINT_PATH = fileURLToPath(new URL('../../src/main.js', import.meta.url));
+
+export async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Runs the production entry point on loopback with only `environment`, and waits until it serves. */
+export async function startProductionProcess(environment) {
+  const childProcess = spawn(process.execPath, [ENTRY_POINT_PATH], {
+    env: { HOST: '127.0.0.1', PORT: await findFreePort(), ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const url = await new Promise((resolve, reject) => {
+    childProcess.once('exit', (exitCode) => reject(new Error(`The server exited with ${exitCode}`)));
+    createInterface(childProcess.stdout).on('line', (line) => {
+      if (line.includes('"server started"')) resolve(JSON.parse(line).url);
+    });
+  });
+  return { url, childProcess };
+}
