@@ -24,6 +24,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

@@ -35,7 +35,10 @@ export function createApiClient(serverUrls, token) {
 
   async function attemptMessage(campsiteId, frame) {
     const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);
-    const socket = new WebSocket(`${sample(serverUrls)}/ws/chat?campsiteId=${campsiteId}`, ['pitchlight.v1', `bearer.${token}`]);
+    const socket = new WebSocket(`${sample(serverUrls)}/ws/chat?campsiteId=${campsiteId}`, [
+      'pitchlight.v1',
+      `bearer.${token}`,
+    ]);
     const messageEvents = on(socket, 'message', { signal, close: ['close'] });
     try {
       await once(socket, 'open', { signal });

@@ -35,8 +35,19 @@ try {
   await Promise.all([startServer(), startServer()]);
   await withDatabase(cluster.databaseUrl, (database) => {
     // These services only create members, campsites and feeds; the load goes through the API.
-    const services = createServices({ config: readConfig(environment), logger: createLogger('silent'), database, clock, ...createFakeAdapters({ database, clock }) });
-    const workload = createWorkload({ services, upstream, checkIn, serverUrls: map(servers, 'url') });
+    const services = createServices({
+      config: readConfig(environment),
+      logger: createLogger('silent'),
+      database,
+      clock,
+      ...createFakeAdapters({ database, clock }),
+    });
+    const workload = createWorkload({
+      services,
+      upstream,
+      checkIn,
+      serverUrls: map(servers, 'url'),
+    });
     return runScenario({ workload, upstream, cluster, servers, startServer });
   });
 } finally {

@@ -64,12 +64,18 @@ export async function runScenario(environment) {
   const { workload, upstream, servers } = environment;
   const client = await workload.createClient();
   const { id: campsiteId } = await workload.createCampsite();
-  const requestForecast = () => retryUntilSuccess(() => client.sendRequest({ url: `/campsites/${campsiteId}/weather` }), RECOVERY_TIMEOUT_MS);
+  const requestForecast = () =>
+    retryUntilSuccess(
+      () => client.sendRequest({ url: `/campsites/${campsiteId}/weather` }),
+      RECOVERY_TIMEOUT_MS,
+    );
   const writerController = new AbortController();
   const writers = workload.runWriters(campsiteId, writerController.signal);
 
   try {
-    for (const [description, injectFault] of Object.entries(createFaults({ ...environment, requestForecast }))) {
+    for (const [description, injectFault] of Object.entries(
+      createFaults({ ...environment, requestForecast }),
+    )) {
       console.log(`Fault: ${description}`);
       await Promise.all(times(VACANCIES_PER_FAULT, workload.openWatchedVacancy));
       await injectFault();
@@ -82,12 +88,21 @@ export async function runScenario(environment) {
   console.log('Waiting for the next poll cycle');
   const { messageIds, postIds, alerts } = workload.acknowledged;
   await retryUntilSuccess(
-    () => assert.deepEqual(difference(map(alerts, 'pushToken'), upstream.pushedTokens), [], 'Every vacancy must be pushed'),
+    () =>
+      assert.deepEqual(
+        difference(map(alerts, 'pushToken'), upstream.pushedTokens),
+        [],
+        'Every vacancy must be pushed',
+      ),
     RECOVERY_TIMEOUT_MS,
   );
-  assert.deepEqual(await listAllIds(client, `/campsites/${campsiteId}/messages`), messageIds.toSorted());
+  assert.deepEqual(
+    await listAllIds(client, `/campsites/${campsiteId}/messages`),
+    messageIds.toSorted(),
+  );
   assert.deepEqual(await listAllIds(client, '/posts'), postIds.toSorted());
-  for (const alert of alerts) assert.deepEqual(await listAllIds(alert.client, '/alerts'), [alert.id]);
+  for (const alert of alerts)
+    assert.deepEqual(await listAllIds(alert.client, '/alerts'), [alert.id]);
   for (const { url } of servers) assert.equal((await fetch(`${url}/health`)).status, 200);
 
   console.log(

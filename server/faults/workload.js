@@ -20,7 +20,13 @@ export function createWorkload({ services, serverUrls, upstream, checkIn }) {
   }
 
   function createCampsite() {
-    const fields = { name: uniqueId('Campsite '), region: 'gangwon', address: '강릉시', lat: 37.62, lng: 128.74 };
+    const fields = {
+      name: uniqueId('Campsite '),
+      region: 'gangwon',
+      address: '강릉시',
+      lat: 37.62,
+      lng: 128.74,
+    };
     return services.campsiteService.createCampsite(services.database, fields);
   }
 
@@ -29,7 +35,12 @@ export function createWorkload({ services, serverUrls, upstream, checkIn }) {
       const client = clients[index % clients.length];
       const [message, post] = await Promise.all([
         client.sendMessage(campsiteId, { text: `Message ${index}`, clientMessageId: randomUUID() }),
-        client.sendRequest({ method: 'POST', url: '/posts', headers: { 'Idempotency-Key': randomUUID() }, data: { kind: 'board', title: `Post ${index}`, body: 'Text' } }),
+        client.sendRequest({
+          method: 'POST',
+          url: '/posts',
+          headers: { 'Idempotency-Key': randomUUID() },
+          data: { kind: 'board', title: `Post ${index}`, body: 'Text' },
+        }),
       ]);
       acknowledged.messageIds.push(message.id);
       acknowledged.postIds.push(post.id);
@@ -44,18 +55,32 @@ export function createWorkload({ services, serverUrls, upstream, checkIn }) {
 
     /** Writes to the board and to one room until `signal` aborts. */
     runWriters(campsiteId, signal) {
-      return Promise.all(times(WRITER_COUNT, async () => runWriter(await Promise.all(times(MEMBERS_PER_WRITER, createClient)), campsiteId, signal)));
+      return Promise.all(
+        times(WRITER_COUNT, async () =>
+          runWriter(await Promise.all(times(MEMBERS_PER_WRITER, createClient)), campsiteId, signal),
+        ),
+      );
     },
 
     /** Sets an alert on a new, full campsite, and then gives that campsite a vacancy. */
     async openWatchedVacancy() {
       const client = await createClient();
       const { id: campsiteId } = await createCampsite();
-      await services.bookingFeedService.replaceFeeds(campsiteId, [{ kind: 'json', url: `${upstream.url}/feed/${campsiteId}` }]);
+      await services.bookingFeedService.replaceFeeds(campsiteId, [
+        { kind: 'json', url: `${upstream.url}/feed/${campsiteId}` },
+      ]);
       const pushToken = randomUUID();
-      await client.sendRequest({ method: 'PUT', url: '/me/push-token', data: { token: pushToken, platform: 'ios', locale: 'en' } });
+      await client.sendRequest({
+        method: 'PUT',
+        url: '/me/push-token',
+        data: { token: pushToken, platform: 'ios', locale: 'en' },
+      });
       await client.sendRequest({ method: 'PATCH', url: '/me', data: { nightAlertsOn: true } });
-      const { id } = await client.sendRequest({ method: 'POST', url: '/alerts', data: { campsiteId, kind: 'vacancy', checkIn, nights: 1 } });
+      const { id } = await client.sendRequest({
+        method: 'POST',
+        url: '/alerts',
+        data: { campsiteId, kind: 'vacancy', checkIn, nights: 1 },
+      });
       acknowledged.alerts.push({ id, pushToken, client });
       upstream.vacantCampsiteIds.add(campsiteId);
     },

@@ -13,7 +13,7 @@ import { startProcess } from './startProcess.js';
 await runCommand(async () => {
   const config = readConfig();
   const logger = createLogger(config.logLevel);
-  const database = await connectDatabase(config.databaseUrl);
+  const database = await connectDatabase(config.databaseUrl, logger);
   await assertMigrated(database);
 
   if (!config.oidc.issuerUrl) logger.warn('OIDC_ISSUER_URL is not set: sign-in is unavailable');

@@ -10,7 +10,6 @@ export async function startProcess(dependencies) {
   const { config, database, logger } = dependencies;
   const { services, url, stopServer } = await startServer(dependencies);
   const { stopWorker } = await startWorker({ config, logger, jobs: listJobs(services) });
-  logger.info({ url }, 'server started');
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
     if (err) logger.error({ err }, 'uncaught error');
@@ -18,4 +17,5 @@ export async function startProcess(dependencies) {
     await database.destroy();
     logger.info({ signal }, 'server stopped');
   });
+  logger.info({ url }, 'server started');
 }

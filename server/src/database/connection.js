@@ -36,7 +36,7 @@ async function assertReachable(connection) {
  * The SQL text and the `rows` of `database.raw()` stay in snake_case, and `pluck()` works only on
  * one-word columns.
  */
-export async function connectDatabase(databaseUrl) {
+export async function connectDatabase(databaseUrl, logger = console) {
   const connection = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -47,6 +47,7 @@ export async function connectDatabase(databaseUrl) {
     client: 'pg',
     connection,
     pool: { min: 0, max: 10 },
+    log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
     // Keeps bound values, which can be tokens or users' text, out of error messages.
     compileSqlOnError: false,
     wrapIdentifier: (name, quoteIdentifier) => quoteIdentifier(toSqlName(name)),

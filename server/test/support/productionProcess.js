@@ -21,7 +21,9 @@ export async function startProductionProcess(environment) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const url = await new Promise((resolve, reject) => {
-    childProcess.once('exit', (exitCode) => reject(new Error(`The server exited with ${exitCode}`)));
+    childProcess.once('exit', (exitCode) =>
+      reject(new Error(`The server exited with ${exitCode}`)),
+    );
     createInterface(childProcess.stdout).on('line', (line) => {
       if (line.includes('"server started"')) resolve(JSON.parse(line).url);
     });
