@@ -31,6 +31,8 @@ export default function HomeAlertsSection() {
   );
   if (!member) return introduction;
 
+  // Offline, Home's banner already explains why the stored list is not refreshed.
+  const visibleError = alerts && !isOnline ? undefined : error;
   const hasAlerts = alerts?.length > 0;
   const usage =
     hasAlerts &&
@@ -49,9 +51,10 @@ export default function HomeAlertsSection() {
           onPress: () => navigation.navigate('PastAlerts'),
         }}
       />
-      {(isOnline || !alerts) && <ErrorNotice error={error} onRetry={refetch} />}
+      <ErrorNotice error={visibleError} onRetry={refetch} />
       {!alerts && !error && <ListSkeleton rowCount={1} thumbnailSize={THUMBNAIL_SIZE} />}
-      {alerts && (hasAlerts ? <CurrentAlertList alerts={alerts} /> : introduction)}
+      {hasAlerts && <CurrentAlertList alerts={alerts} />}
+      {alerts?.length === 0 && !visibleError && introduction}
     </>
   );
 }

@@ -68,5 +68,5 @@ const indicatorStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  legend: { minHeight: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  legend: { minHeight: spacing.xl, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
 });

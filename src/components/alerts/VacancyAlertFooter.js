@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
@@ -8,6 +9,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 import FooterBar from '../common/FooterBar';
+import Notice from '../common/Notice';
 import Pill from '../common/Pill';
 
 const COLORS_BY_STAY_STATUS = { free: colors.success, full: colors.danger };
@@ -21,6 +23,7 @@ function getStayStatus(freeCount, isChecking) {
 /** The stay, whether it is free right now, and the submit button. `form` is useVacancyAlertForm's. */
 export default function VacancyAlertFooter({ form, freeCount, isChecking, reservationUrl }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openWebPage = useOpenWebPage();
   const stayStatus = getStayStatus(freeCount, isChecking);
   const alertCount = form.values.repeatCount + 1;
@@ -28,7 +31,20 @@ export default function VacancyAlertFooter({ form, freeCount, isChecking, reserv
 
   return (
     <FooterBar>
-      <ErrorNotice error={form.error} />
+      {form.error?.code === 'alert_limit_reached' ? (
+        <Notice
+          role="alert"
+          icon="alert-circle"
+          tint={colors.danger}
+          message={t('errors.alert_limit_reached')}
+          action={{
+            label: t('alerts.setup.manage'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
+      ) : (
+        <ErrorNotice error={form.error} />
+      )}
       <View aria-live="polite" style={[layout.wrappingRow, styles.summary]}>
         <AppText weight="bold">{formatStayDates(form.values)}</AppText>
         <Pill

@@ -20,7 +20,7 @@ export default function CalendarHeader({ month, addMonth }) {
 
   return (
     <>
-      <View style={[layout.row, styles.monthRow]}>
+      <View style={layout.row}>
         <IconButton
           variant="plain"
           icon="chevron-back"
@@ -57,6 +57,5 @@ export default function CalendarHeader({ month, addMonth }) {
 }
 
 const styles = StyleSheet.create({
-  monthRow: { paddingHorizontal: spacing.xs },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
 });

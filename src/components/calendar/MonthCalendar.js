@@ -10,6 +10,7 @@ import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
 import { DateRangeContext } from './DateRangeContext';
 
+const MIN_GRID_WIDTH = 7 * MIN_TOUCH_SIZE;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 /** The library announces a month change to screen readers with the names of its own locale. */
@@ -47,14 +48,20 @@ export default function MonthCalendar({ minDate, maxDate, children, ...calendarP
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the card extends into the gutters, so that each day keeps its touch size.
+  // On a narrow phone the grid takes the padding and the gutters, so each day keeps its touch size.
   card: {
     width: '100%',
-    minWidth: 7 * MIN_TOUCH_SIZE + 2,
+    minWidth: MIN_GRID_WIDTH + 2,
     alignSelf: 'center',
-    paddingHorizontal: 0,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  calendar: {
+    width: '100%',
+    minWidth: MIN_GRID_WIDTH,
+    alignSelf: 'center',
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
 });
