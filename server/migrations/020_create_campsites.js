@@ -2,19 +2,17 @@ export async function up(database) {
   await database.raw(`
     create table campsites (
       id uuid primary key default gen_random_uuid(),
-      lat double precision not null,
-      lng double precision not null,
-      is_outdoor boolean not null default false,
-      search_text text collate "C" not null,
-      sort_name text collate "C" not null,
       source_id text unique,
       name text not null,
       region text not null,
       district text not null default '',
       address text not null,
+      lat double precision not null,
+      lng double precision not null,
       location_types text[] not null default '{}',
       floor_types text[] not null default '{}',
       amenities text[] not null default '{}',
+      is_outdoor boolean not null default false,
       tagline text,
       description text,
       phone text,
@@ -25,9 +23,10 @@ export async function up(database) {
       photos text[] not null default '{}',
       social_links jsonb not null default '[]',
       edited_fields text[] not null default '{}',
+      search_text text not null,
+      sort_name text not null,
       updated_at timestamptz not null
     );
-    create index on campsites (sort_name, id);
 
     -- One row, whose version changes with every write to campsites.
     create table campsite_catalogue (

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import times from 'lodash/times';
 import { Linking, RefreshControl } from 'react-native';
-import { createTestCampsite } from '../support/factories';
+import { createTestCampsite, createTestMember } from '../support/factories';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { setOnline } from '../support/fakeDevice';
 import { createProblemReply, mockServer } from '../support/mockServer';
@@ -67,6 +67,17 @@ test.each([
   await openCampsite(fields);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['moderator', 1],
+  ['member', 0],
+])('gives a %s %i links to the editor', async (role, expectedCount) => {
+  await openCampsite({}, createTestMember({ role }));
+
+  expect(screen.queryAllByRole('button', { name: 'Edit this campsite' })).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('jumps to the Bookmarks tab', async () => {

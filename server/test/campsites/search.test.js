@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestCampsite } from '../support/campsiteFactories.js';
-import { requestAsGuest, setUpTestServer, testServer } from '../support/testServer.js';
+import {
+  requestAsGuest,
+  setUpTestServer,
+  startTestServer,
+  testServer,
+} from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -70,10 +75,12 @@ describe('text', () => {
     expect(await searchNames({ query })).toEqual(['A']);
   });
 
-  test('finds a campsite by its edited name', async () => {
+  test('finds a name that another server has edited since the last search', async () => {
     const { id } = await createTestCampsite({ name: '솔바람' });
+    const otherServer = await startTestServer();
+    await searchCampsites({});
 
-    await testServer.campsiteService.editCampsite(testServer.database, id, { name: '달빛' });
+    await otherServer.campsiteService.editCampsite(testServer.database, id, { name: '달빛' });
 
     expect(await searchNames({ query: 'ㄷㅂ' })).toEqual(['달빛']);
   });

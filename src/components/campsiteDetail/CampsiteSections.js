@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../hooks/useMember';
 import OpeningAlertRow from '../alerts/OpeningAlertRow';
 import VacancyUnsupportedNotice from '../alerts/VacancyUnsupportedNotice';
 import DataCredit from '../campsites/DataCredit';
@@ -18,6 +19,7 @@ import OutdoorPanel from './OutdoorPanel';
 function CampsiteSections({ campsite }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isModerator = useMember()?.role === 'moderator';
 
   return (
     <>
@@ -30,6 +32,13 @@ function CampsiteSections({ campsite }) {
           title={t('campsite.showBookmarks')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Bookmarks' })}
         />
+        {isModerator && (
+          <ListRow
+            icon="create-outline"
+            title={t('campsite.edit')}
+            onPress={() => navigation.navigate('CampsiteEditor', { campsiteId: campsite.id })}
+          />
+        )}
       </ListCard>
       <VacancyUnsupportedNotice campsite={campsite} />
       <ForecastSection campsite={campsite} />

@@ -1,7 +1,7 @@
 import { isEqual, pick } from 'lodash-es';
 import * as campsiteQueries from './campsiteQueries.js';
 import { convertGoCampingRecord } from './goCampingRecord.js';
-import { createSearchColumns } from './searchRules.js';
+import { createSearchColumns } from './searchText.js';
 
 /** Of several records with one contentId, the last is used. */
 function convertRecords(records) {

@@ -37,8 +37,16 @@ export function listCampsiteLocations(database) {
     .orderBy('id');
 }
 
-export function findCatalogue(database) {
-  return database('campsiteCatalogue').first('version');
+/** Rows that are already in name order make the selection of a page by name cheapest. */
+export function listSearchRows(database) {
+  return database('campsites')
+    .select(...SUMMARY_COLUMNS, 'sourceId', 'searchText', 'sortName')
+    .orderBy('sortName');
+}
+
+export async function getCatalogueVersion(database) {
+  const catalogue = await database('campsiteCatalogue').first('version');
+  return catalogue?.version ?? 'empty';
 }
 
 export async function insertCampsite(database, fields) {

@@ -1,7 +1,8 @@
-import { capitalize, memoize, pick } from 'lodash-es';
+import { capitalize, memoize } from 'lodash-es';
 import { romanizeText } from './romanization.js';
 
-const SUMMARY_FIELDS = [
+/** The columns that toCampsiteSummary reads. */
+export const SUMMARY_COLUMNS = [
   'id',
   'name',
   'region',
@@ -15,19 +16,9 @@ const SUMMARY_FIELDS = [
   'photos',
   'reservationUrl',
   'reservationOpensAt',
-];
-const DETAIL_FIELDS = [
-  'address',
-  'tagline',
-  'description',
-  'phone',
+  'isClosed',
   'closedUntil',
-  'socialLinks',
-  'updatedAt',
 ];
-
-/** The columns that toCampsiteSummary reads. */
-export const SUMMARY_COLUMNS = [...SUMMARY_FIELDS, 'isClosed', 'closedUntil'];
 
 /** 가평군 becomes Gapyeong. A two-syllable name such as 중구 keeps its suffix. */
 const romanizeDistrict = memoize((district) =>
@@ -37,24 +28,38 @@ const romanizeDistrict = memoize((district) =>
 /** `currentDate` is the Seoul date; a closure ends after `closedUntil`. */
 export function toCampsiteSummary(row, currentDate) {
   return {
-    ...pick(row, SUMMARY_FIELDS),
+    id: row.id,
+    name: row.name,
+    region: row.region,
+    district: row.district,
+    lat: row.lat,
+    lng: row.lng,
+    locationTypes: row.locationTypes,
+    floorTypes: row.floorTypes,
+    amenities: row.amenities,
+    isOutdoor: row.isOutdoor,
+    photos: row.photos,
+    reservationUrl: row.reservationUrl,
+    reservationOpensAt: row.reservationOpensAt,
     romanizedDistrict: romanizeDistrict(row.district),
     isClosed: row.isClosed && (row.closedUntil === null || row.closedUntil >= currentDate),
   };
 }
 
-export function toCampsiteSearchResult(row, currentDate) {
-  return {
-    ...toCampsiteSummary(row, currentDate),
-    distanceKm: row.distanceKm ?? null,
-    isImported: row.sourceId !== null,
-  };
+export function toCampsiteSearchResult({ row, distanceKm }, currentDate) {
+  return { ...toCampsiteSummary(row, currentDate), distanceKm, isImported: row.sourceId !== null };
 }
 
 export function toCampsite(row, currentDate) {
   return {
     ...toCampsiteSummary(row, currentDate),
-    ...pick(row, DETAIL_FIELDS),
+    address: row.address,
+    tagline: row.tagline,
+    description: row.description,
+    phone: row.phone,
+    closedUntil: row.closedUntil,
+    socialLinks: row.socialLinks,
+    updatedAt: row.updatedAt,
     isImported: row.sourceId !== null,
   };
 }

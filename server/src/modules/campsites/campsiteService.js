@@ -5,13 +5,15 @@ import { importGoCampingRecords } from './campsiteImport.js';
 import * as campsiteQueries from './campsiteQueries.js';
 import { toCampsite, toCampsiteSearchResult, toCampsiteSummary } from './campsiteResources.js';
 import { searchCampsiteRows } from './campsiteSearch.js';
-import { createSearchColumns } from './searchRules.js';
+import { createSearchIndex } from './searchIndex.js';
+import { createSearchColumns } from './searchText.js';
 
 function assertFound(row, campsiteId) {
   if (!row) throw new ApiError('campsite_not_found', `No campsite has id ${campsiteId}`);
 }
 
 export function createCampsiteService({ database, clock }) {
+  const getSearchRows = createSearchIndex(database);
   const getCurrentDate = () => getSeoulDate(clock.getCurrentTime());
 
   return {
@@ -23,9 +25,12 @@ export function createCampsiteService({ database, clock }) {
     },
 
     async searchCampsites(parameters) {
-      const page = await searchCampsiteRows(database, parameters);
+      const page = searchCampsiteRows(await getSearchRows(), parameters);
       const currentDate = getCurrentDate();
-      return { ...page, items: page.items.map((row) => toCampsiteSearchResult(row, currentDate)) };
+      return {
+        ...page,
+        items: page.items.map((match) => toCampsiteSearchResult(match, currentDate)),
+      };
     },
 
     /** Returns a Map of Campsite. Unknown ids have no entry. */
@@ -51,9 +56,8 @@ export function createCampsiteService({ database, clock }) {
     },
 
     /** Returns a string that changes whenever a campsite is added or updated. */
-    async getCatalogueVersion() {
-      const catalogue = await campsiteQueries.findCatalogue(database);
-      return catalogue?.version ?? 'empty';
+    getCatalogueVersion() {
+      return campsiteQueries.getCatalogueVersion(database);
     },
 
     async createCampsite(transaction, fields) {
