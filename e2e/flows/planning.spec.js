@@ -1,4 +1,4 @@
-import { startDragging } from '../support/dragging';
+import { startDragging, startSwiping } from '../support/dragging';
 import { expect, test } from '../support/fixtures';
 import { signInAtProvider } from '../support/signIn';
 
@@ -51,7 +51,7 @@ test("acceptance check 10: a guest's checklist moves to the account on sign-in",
 test('dragging a handle reorders the items of a checklist', async ({ page }) => {
   await createChecklist(page, 'Lake weekend', ['Tent', 'Stove', 'Lantern']);
 
-  await startDragging(page.getByRole('button', { name: 'Edit Tent' }), { y: 110, holdMs: 300 });
+  await startDragging(page.getByRole('button', { name: 'Edit Tent' }), { y: 110, holdMs: 700 });
   await page.mouse.up();
 
   await expect(page.getByRole('checkbox')).toHaveText(['Stove', 'Lantern', 'Tent']);
@@ -67,8 +67,11 @@ test('a campsite bookmarked on its page is listed, and a swipe removes it', asyn
   await page.getByRole('button', { name: 'Show Bookmarks' }).click();
   await expect.poll(async () => (await api.get('/bookmarks')).items).toHaveLength(1);
 
-  await startDragging(page.getByRole('button', { name: 'Cloud Ridge' }), { x: -160 });
-  await page.mouse.up();
+  const endSwipe = await startSwiping(page.getByRole('button', { name: 'Cloud Ridge' }), {
+    x: -160,
+  });
+  await endSwipe();
 
+  await expect(page.getByText('Bookmark campsites to see them here.')).toBeVisible();
   await expect.poll(async () => (await api.get('/bookmarks')).items).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { startDragging } from '../support/dragging';
+import { startSwiping } from '../support/dragging';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -37,14 +37,17 @@ test('bookmark list', async ({ page, t, createMember, captureScreenshot }) => {
   await expect(page.getByText(longestNamed.name)).toBeVisible();
   await captureScreenshot('bookmarks-list');
 
-  await startDragging(page.getByRole('button', { name: others[4].name }), { x: -140 });
+  const endSwipe = await startSwiping(page.getByRole('button', { name: others[4].name }), {
+    x: -140,
+  });
   await captureScreenshot('bookmarks-swiping');
-  await page.mouse.up();
+  await endSwipe();
   await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
   await captureScreenshot('bookmarks-removed');
 
+  const listResponse = page.waitForResponse(/\/bookmarks$/);
   await page.getByRole('button', { name: t('common.undo') }).click();
-  await page.waitForResponse(/\/bookmarks$/);
+  await listResponse;
   await page.context().setOffline(true);
   await captureScreenshot('bookmarks-offline');
 });

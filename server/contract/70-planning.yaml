@@ -37,7 +37,7 @@ paths:
                   type: string
                   format: date-time
                   maxLength: 40
-                  description: Restores a removed bookmark's position. Only a past time is used.
+                  description: When the member saved it, which lets Undo restore its position. Only a past time is used.
       responses:
         '200':
           description: The bookmark.

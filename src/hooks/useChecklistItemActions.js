@@ -7,6 +7,7 @@ import {
   insertItem,
   moveItemRow,
   removeItem,
+  restoreItem,
   setItemsChecked,
   updateItem,
 } from '../utils/checklistItems';
@@ -38,7 +39,7 @@ export function useChecklistItemActions(checklistId) {
 
       deleteItem(item) {
         editItems((items) => removeItem(items, item.id));
-        offerUndo(t('checklists.itemDeleted'), (items) => insertItem(items, item, item.order));
+        offerUndo(t('checklists.itemDeleted'), (items) => restoreItem(items, item));
       },
 
       uncheckItems(checkedItems) {

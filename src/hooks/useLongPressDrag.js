@@ -16,10 +16,10 @@ export function useLongPressDragGesture() {
 }
 
 /** Returns the Pressable props that start dragging the enclosing row of a ReorderableList. */
-export function useLongPressDragProps() {
+export function useLongPressDragProps(delayMs = LONG_PRESS_DELAY_MS) {
   const startDrag = useReorderableDrag();
   return {
-    delayLongPress: LONG_PRESS_DELAY_MS,
+    delayLongPress: delayMs,
     onLongPress() {
       playLightHaptic();
       startDrag();

@@ -6,7 +6,7 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
 const { listBookmarks, setBookmarked } = bookmarksApi.endpoints;
 
 /** `bookmarks` is what the server has confirmed. `pendingChanges` has one entry per request id. */
-const initialState = { bookmarks: [], fetchedAt: null, pendingChanges: {} };
+const initialState = { bookmarks: [], fetchedAt: null, listRequestId: null, pendingChanges: {} };
 
 function applyChange(bookmarks, { bookmark, isBookmarked }) {
   const others = bookmarks.filter(({ campsite }) => campsite.id !== bookmark.campsite.id);
@@ -25,7 +25,12 @@ export const bookmarksSlice = createSlice({
         state.pendingChanges = {};
       })
       .addCase(sessionEnded, () => initialState)
+      .addMatcher(listBookmarks.matchPending, (state, { meta }) => {
+        state.listRequestId = meta.requestId;
+      })
       .addMatcher(listBookmarks.matchFulfilled, (state, { payload, meta }) => {
+        // The ids differ when the session ended during the request.
+        if (meta.requestId !== state.listRequestId) return;
         state.bookmarks = payload.items;
         state.fetchedAt = meta.fulfilledTimeStamp;
       })

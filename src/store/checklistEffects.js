@@ -8,6 +8,7 @@ import {
   checklistEdited,
   checklistsDownloaded,
   guestChecklistsMigrated,
+  selectChecklistOwnerState,
   selectChecklists,
   selectUnsyncedChecklistCount,
   selectUnsyncedChecklists,
@@ -40,21 +41,28 @@ function sendRequest({ dispatch, pause }, endpoint, argument) {
   return pause(dispatch(endpoint.initiate(argument, { track: false })));
 }
 
+/** Moves the current edits of a checklist to a copy, and returns it. A deletion has no copy. */
+function resolveConflict({ dispatch, getState }, ownerId, checklistId) {
+  const { checklistsById } = selectChecklistOwnerState(getState());
+  const { title, items, isDeleted } = checklistsById[checklistId];
+  const content = { title: createCopyTitle(title), items };
+  const copy = isDeleted ? null : createChecklist(content, selectChecklists(getState()));
+  dispatch(changeConflicted({ ownerId, checklistId, copy }));
+  return copy;
+}
+
 /** Resolves to the request's error, or to null when the change was accepted or kept as a copy. */
 async function uploadChange(listenerApi, ownerId, checklist) {
-  const { dispatch, getState } = listenerApi;
-  const endpoint = checklist.isDeleted ? deleteChecklist : saveChecklist;
+  const { id: checklistId, version, isDeleted } = checklist;
+  const endpoint = isDeleted ? deleteChecklist : saveChecklist;
   const { error } = await sendRequest(listenerApi, endpoint, checklist);
-  if (!error) {
-    dispatch(changeAccepted({ ownerId, checklistId: checklist.id, version: checklist.version }));
-    return null;
+  if (error?.code === 'version_conflict') {
+    const copy = resolveConflict(listenerApi, ownerId, checklistId);
+    return copy && uploadChange(listenerApi, ownerId, copy);
   }
-  if (error.code !== 'version_conflict') return error;
-
-  const content = { title: createCopyTitle(checklist.title), items: checklist.items };
-  const copy = checklist.isDeleted ? null : createChecklist(content, selectChecklists(getState()));
-  dispatch(changeConflicted({ ownerId, checklistId: checklist.id, copy }));
-  return copy && uploadChange(listenerApi, ownerId, copy);
+  if (error) return error;
+  listenerApi.dispatch(changeAccepted({ ownerId, checklistId, version }));
+  return null;
 }
 
 /** Uploads each pending change, then downloads the account. Resolves to an error or null. */

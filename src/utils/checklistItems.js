@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { reorderItems } from 'react-native-reorderable-list';
-import { BUILT_IN_CATEGORIES } from '../config/checklists';
+import { BUILT_IN_CATEGORIES, MAX_ITEM_COUNT } from '../config/checklists';
 import { i18n } from '../locales/i18n';
 import { createId } from './ids';
 
@@ -47,6 +47,11 @@ export function removeItem(items, itemId) {
 export function insertItem(items, item, index) {
   const others = removeItem(items, item.id);
   return [...others.slice(0, index), item, ...others.slice(index)];
+}
+
+/** Puts a deleted item back, unless the checklist has become full since. */
+export function restoreItem(items, item) {
+  return items.length < MAX_ITEM_COUNT ? insertItem(items, item, item.order) : items;
 }
 
 /** An item that changes category becomes the last of its new category. */

@@ -26,6 +26,15 @@ export default function CategoryField({ control, usedCategories }) {
 
   return (
     <>
+      {isNewCategory && (
+        <FormTextField
+          autoFocus
+          control={control}
+          name="category"
+          label={t('checklists.categoryName')}
+          characterLimit={MAX_CATEGORY_LENGTH}
+        />
+      )}
       <View>
         <AppText variant="label" color={colors.secondaryText}>
           {t('checklists.category')}
@@ -39,15 +48,6 @@ export default function CategoryField({ control, usedCategories }) {
           onSelect={handleSelect}
         />
       </View>
-      {isNewCategory && (
-        <FormTextField
-          autoFocus
-          control={control}
-          name="category"
-          label={t('checklists.categoryName')}
-          characterLimit={MAX_CATEGORY_LENGTH}
-        />
-      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { cloneElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useDispatch } from 'react-redux';
 import { useChecklistActions } from '../../hooks/useChecklistActions';
 import { useLongPressDragGesture } from '../../hooks/useLongPressDrag';
@@ -12,9 +13,12 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import SectionHeader from '../common/SectionHeader';
 import ChecklistCard from './ChecklistCard';
+import ChecklistConflictNotices from './ChecklistConflictNotices';
 import ChecklistOptions from './ChecklistOptions';
 import ChecklistStorageStatus from './ChecklistStorageStatus';
-import ChecklistSyncNotices from './ChecklistSyncNotices';
+import ChecklistSyncError from './ChecklistSyncError';
+
+const CELL_ANIMATIONS = { opacity: 1 };
 
 export default function ChecklistCardList({ checklists }) {
   const { t } = useTranslation();
@@ -22,9 +26,20 @@ export default function ChecklistCardList({ checklists }) {
   const { moveChecklist } = useChecklistActions();
   const dragGesture = useLongPressDragGesture();
   const refreshControl = usePullToRefresh(() => dispatch(refreshChecklists()));
+  const [isDragging, setIsDragging] = useState(false);
   const [options, setOptions] = useState({ isOpen: false });
   const optionsIndex = checklists.findIndex(({ id }) => id === options.checklistId);
   const optionsChecklist = useRetainedValue(checklists[optionsIndex]);
+
+  function handleDragStart() {
+    'worklet';
+    scheduleOnRN(setIsDragging, true);
+  }
+
+  function handleDragEnd() {
+    'worklet';
+    scheduleOnRN(setIsDragging, false);
+  }
 
   const moveActions = [
     optionsIndex > 0 && {
@@ -47,11 +62,16 @@ export default function ChecklistCardList({ checklists }) {
         keyExtractor={(checklist) => checklist.id}
         panGesture={dragGesture}
         onReorder={({ from, to }) => moveChecklist(from, to)}
-        refreshControl={refreshControl}
+        cellAnimations={CELL_ANIMATIONS}
+        onDragStart={handleDragStart}
+        onDragEnd={handleDragEnd}
+        // On Android, dragging a card down would also pull the refresh control.
+        refreshControl={cloneElement(refreshControl, { enabled: !isDragging })}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <ChecklistSyncNotices />
+            <ChecklistSyncError />
+            <ChecklistConflictNotices />
             <SectionHeader
               title={t('checklists.count', { count: checklists.length })}
               detail={checklists.length > 1 && t('checklists.reorderHint')}

@@ -5,10 +5,10 @@ import { useChecklistItemActions } from '../../hooks/useChecklistItemActions';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { layout } from '../../styles/layout';
 import EmptyState from '../common/EmptyState';
+import ChecklistConflictNotices from './ChecklistConflictNotices';
 import ChecklistItemComposer from './ChecklistItemComposer';
 import ChecklistItemList from './ChecklistItemList';
 import ChecklistItemSheet from './ChecklistItemSheet';
-import ChecklistSyncNotices from './ChecklistSyncNotices';
 
 /** The items of `checklist`, the composer that adds one and the sheet that edits one. */
 export default function ChecklistEditor({ checklist }) {
@@ -36,7 +36,7 @@ export default function ChecklistEditor({ checklist }) {
             addedItemId={addedItemId}
             onEditItem={setEditedItemId}
           >
-            <ChecklistSyncNotices checklistId={checklist.id} />
+            <ChecklistConflictNotices checklistId={checklist.id} />
           </ChecklistItemList>
         )}
       </View>

@@ -10,6 +10,7 @@ import AppText from '../common/AppText';
 import SectionHeader from '../common/SectionHeader';
 import ChecklistItemRow from './ChecklistItemRow';
 import ChecklistProgressCard from './ChecklistProgressCard';
+import ChecklistSyncError from './ChecklistSyncError';
 
 /** Dragging starts after this much vertical movement, which leaves the back swipe to the stack. */
 const DRAG_ACTIVATION_OFFSETS = [-4, 4];
@@ -80,10 +81,15 @@ export default function ChecklistItemList({
           <ChecklistProgressCard items={items} onUncheckItems={itemActions.uncheckItems} />
         </>
       }
+      ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
-        <AppText variant="caption" color={colors.secondaryText} align="center" style={styles.hint}>
-          {t('checklists.itemHint')}
-        </AppText>
+        <>
+          <AppText variant="caption" color={colors.secondaryText} align="center">
+            {t('checklists.itemHint')}
+          </AppText>
+          {/* Above the items, it would move them under the user's thumb on a weak connection. */}
+          <ChecklistSyncError />
+        </>
       }
     />
   );
@@ -91,5 +97,5 @@ export default function ChecklistItemList({
 
 const styles = StyleSheet.create({
   categoryHeader: { marginTop: 0, paddingTop: spacing.gutter, paddingBottom: 10 },
-  hint: { paddingVertical: spacing.gutter },
+  footer: { gap: spacing.lg, paddingVertical: spacing.gutter },
 });

@@ -1,16 +1,21 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+import { StyleSheet, View } from 'react-native';
+import { useIsActive } from 'react-native-reorderable-list';
+import { useLongPressDragProps } from '../../hooks/useLongPressDrag';
 import { colors, radii, spacing } from '../../styles/tokens';
 import CheckboxRow from '../common/CheckboxRow';
 import Icon from '../common/Icon';
 import Pill from '../common/Pill';
+import ScalePressable from '../common/ScalePressable';
+
+/** A shorter press of the handle is a tap. */
+const DRAG_DELAY_MS = 200;
 
 /** Dragging the handle reorders. Pressing it opens the editor, which can also move the item. */
 function ChecklistItemRow({ item, isFirst, isLast, onChangeChecked, onEdit }) {
   const { t } = useTranslation();
-  const startDrag = useReorderableDrag();
+  const dragProps = useLongPressDragProps(DRAG_DELAY_MS);
   const isDragged = useIsActive();
 
   return (
@@ -33,15 +38,14 @@ function ChecklistItemRow({ item, isFirst, isLast, onChangeChecked, onEdit }) {
       >
         {item.qty > 1 && <Pill label={`× ${item.qty}`} />}
       </CheckboxRow>
-      <Pressable
-        role="button"
+      <ScalePressable
         aria-label={t('checklists.editItemNamed', { label: item.label })}
-        onPressIn={() => startDrag()}
         onPress={() => onEdit(item.id)}
         style={styles.handle}
+        {...dragProps}
       >
         <Icon name="reorder-two-outline" size={22} color={colors.secondaryText} />
-      </Pressable>
+      </ScalePressable>
     </View>
   );
 }

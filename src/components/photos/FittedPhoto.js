@@ -18,7 +18,7 @@ export default function FittedPhoto({ url, label, onError }) {
       )}
       <Image
         accessible
-        alt={label}
+        accessibilityLabel={label}
         source={resolveMediaUrl(url)}
         contentFit="contain"
         // A bitmap downscaled to the view would blur when zoomed.

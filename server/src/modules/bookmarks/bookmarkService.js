@@ -4,9 +4,9 @@ import * as bookmarkQueries from './bookmarkQueries.js';
 
 const MAX_BOOKMARK_COUNT = 200;
 
-/** Returns `restoredCreatedAt` as a Date when it is a past time, else `currentTime`. */
-function getCreatedAt(restoredCreatedAt, currentTime) {
-  const timeMs = Date.parse(restoredCreatedAt);
+/** Returns `requestedCreatedAt` as a Date when it is a past time, else `currentTime`. */
+function getCreatedAt(requestedCreatedAt, currentTime) {
+  const timeMs = Date.parse(requestedCreatedAt);
   return timeMs > 0 && timeMs < currentTime.getTime() ? new Date(timeMs) : currentTime;
 }
 
@@ -23,9 +23,9 @@ export function createBookmarkService({ database, clock, campsiteService }) {
       }));
     },
 
-    async addBookmark(userId, campsiteId, restoredCreatedAt) {
+    async addBookmark(userId, campsiteId, requestedCreatedAt) {
       const campsite = await campsiteService.getCampsite(campsiteId);
-      const createdAt = getCreatedAt(restoredCreatedAt, clock.getCurrentTime());
+      const createdAt = getCreatedAt(requestedCreatedAt, clock.getCurrentTime());
       const fields = { userId, campsiteId, createdAt };
 
       return database.transaction(async (transaction) => {

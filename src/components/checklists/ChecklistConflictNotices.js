@@ -1,34 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   conflictDismissed,
   selectChecklistOwnerId,
   selectChecklistOwnerState,
 } from '../../store/checklistsSlice';
-import { refreshChecklists } from '../../store/checklistThunks';
 import { colors } from '../../styles/tokens';
-import { getErrorMessage } from '../../utils/errorMessages';
 import Notice from '../common/Notice';
 
-/** A failed sync, and the conflicts of `checklistId` or, without it, of every checklist. */
-export default function ChecklistSyncNotices({ checklistId }) {
+/** The sync conflicts that concern `checklistId` or, without it, any checklist. */
+export default function ChecklistConflictNotices({ checklistId }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isOnline = useIsOnline();
   const ownerId = useSelector(selectChecklistOwnerId);
-  const { conflicts, syncError } = useSelector(selectChecklistOwnerState);
+  const conflicts = useSelector((state) => selectChecklistOwnerState(state).conflicts);
   const visibleConflicts = conflicts.filter(
     (conflict) => !checklistId || [conflict.checklistId, conflict.copyId].includes(checklistId),
   );
 
-  function renderConflict(conflict, index) {
+  return visibleConflicts.map((conflict, index) => {
     const outcome = conflict.copyId ? 'copied' : 'restored';
     return (
       <Notice
         key={index}
         role="alert"
-        icon="git-compare-outline"
+        icon="copy-outline"
         tint={colors.info}
         title={t(`checklists.conflict.${outcome}.title`)}
         message={t(`checklists.conflict.${outcome}.message`, { title: conflict.title })}
@@ -39,20 +35,5 @@ export default function ChecklistSyncNotices({ checklistId }) {
         }}
       />
     );
-  }
-
-  return (
-    <>
-      {syncError && isOnline && (
-        <Notice
-          role="alert"
-          icon="cloud-offline-outline"
-          title={t('checklists.syncFailed')}
-          message={getErrorMessage(syncError)}
-          action={{ label: t('common.retry'), onPress: () => dispatch(refreshChecklists()) }}
-        />
-      )}
-      {visibleConflicts.map(renderConflict)}
-    </>
-  );
+  });
 }
