@@ -10,7 +10,13 @@ import {
 import { CITIES } from './cities.js';
 
 // Land and coast are lighter than on a plain dark map, so that they read through the overlay.
-const COLORS = { sea: '#080A10', land: '#454958', coast: '#E4E7F0', label: '#FFFFFF' };
+const COLORS = {
+  sea: '#14171F',
+  land: '#4A4E5E',
+  coast: '#E4E7F0',
+  coastCasing: '#000000',
+  label: '#FFFFFF',
+};
 const MIN_LABEL_ZOOM = 8;
 
 const require = createRequire(import.meta.url);
@@ -52,6 +58,7 @@ export function renderBaseTile(tile) {
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}">
       <rect width="100%" height="100%" fill="${COLORS.sea}"/>
+      <g stroke="${COLORS.coastCasing}" stroke-width="6" stroke-linejoin="round">${polygons.join('')}</g>
       <g fill="${COLORS.land}" stroke="${COLORS.coast}" stroke-width="2" stroke-linejoin="round">
         ${polygons.join('')}
       </g>

@@ -4,13 +4,13 @@ import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
 import { sampleField } from './weatherGrid.js';
 
 // Lengths are in tile pixels.
-const CELL_SIZE = 46;
+const CELL_SIZE = 42;
 const MIN_LENGTH = 14;
-const MAX_LENGTH = 64;
+const MAX_LENGTH = 56;
 const LENGTH_PER_MPS = 4;
 const SEGMENT_LENGTH = 6;
-const TAIL_RADIUS = 0.5;
-const HEAD_RADIUS = 1.9;
+const TAIL_RADIUS = 0.4;
+const HEAD_RADIUS = 1.6;
 const HEAD_OPACITY = 0.8;
 const JITTER_FRACTION = 0.75;
 
