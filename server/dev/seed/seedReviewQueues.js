@@ -84,7 +84,7 @@ async function seedReports(services, campsiteId, setAge) {
 }
 
 async function uploadIllustration({ photoService }, userId, illustrationName) {
-  const svgFile = await readFile(new URL(illustrationName, import.meta.url));
+  const svgFile = await readFile(new URL(`illustrations/${illustrationName}`, import.meta.url));
   const photo = await photoService.createPhoto(userId, await sharp(svgFile).jpeg().toBuffer());
   return photo.id;
 }
