@@ -7,6 +7,7 @@ import {
   MIRROR_LAKE_ID,
   setFreeCount,
   setPushPermission,
+  STARFIELD_PLATEAU_ID,
   SUNSET_PINES_ID,
 } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
@@ -58,6 +59,27 @@ test('alerts with notes', async ({ page, api, t, createMember, captureScreenshot
   await page.goto('/');
   await expect(page.getByText(t('alerts.check.overdue'))).toBeVisible();
   await captureScreenshot('alerts-home-notes');
+});
+
+test('a push and its campsite', async ({ page, api, t, createMember, captureScreenshot }) => {
+  const member = await createMember({ nickname: 'alerts_push', page });
+  await setPushPermission(page, 'granted');
+  const deviceResponses = [/push-token$/, /pushes$/].map((url) => page.waitForResponse(url));
+  await page.goto('/my');
+  await Promise.all(deviceResponses);
+  await page.getByText(t('alerts.settings.nightAlertsOn.off')).scrollIntoViewIfNeeded();
+  await captureScreenshot('alerts-settings');
+
+  await createTriggeredAlert(api, member, 33);
+  await pressButton(page, /Mirror Lake Camp/);
+  await expect(page.getByText(t('alerts.reserveNow'))).toBeVisible();
+  await captureScreenshot('alerts-detail-triggered');
+});
+
+test('a campsite without a feed or an opening date', async ({ page, t, captureScreenshot }) => {
+  await page.goto(`/campsites/${STARFIELD_PLATEAU_ID}`);
+  await page.getByText(t('errors.vacancy_alerts_unsupported')).scrollIntoViewIfNeeded();
+  await captureScreenshot('alerts-detail-unsupported');
 });
 
 test('vacancy alert setup', async ({ page, api, t, createMember, captureScreenshot }) => {

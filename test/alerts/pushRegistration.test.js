@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createTestAlert, mockAlerts } from '../support/alertFactories';
 import { createTestCampsite, createTestMember } from '../support/factories';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { setAppState, setDeviceLanguage } from '../support/fakeDevice';
@@ -116,6 +117,17 @@ test('opens the campsite of a tapped push, with Reserve one tap away', async () 
   await pushNotifications.emitEvent('tap', { campsiteId: campsite.id });
 
   expect(await screen.findByLabelText('Reserve')).toBeOnTheScreen();
+});
+
+test('shows the dates and zone to book on the campsite of a tapped push', async () => {
+  const alert = createTestAlert({ status: 'triggered', freeCount: 2, freeZone: 'Deck A' });
+  mockServer.onGet(`/campsites/${alert.campsiteId}`).reply(200, alert.campsite);
+  await renderAsMember('my');
+  mockAlerts([alert]);
+
+  await pushNotifications.emitEvent('tap', { campsiteId: alert.campsiteId });
+
+  expect(await screen.findByText('22 – 24 May · Deck A')).toBeOnTheScreen();
 });
 
 test.each([

@@ -16,6 +16,14 @@ const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'deb
  * @property {(payload: object, helpers: import('graphile-worker').JobHelpers) => Promise} runJob
  */
 
+function createQueueLogger(logger) {
+  return new Logger(() => (level, message) => {
+    // The advice to have a connection per job slot does not apply: no job queries this pool.
+    const isPoolSizeAdvice = message.includes('maxPoolSize');
+    logger[isPoolSizeAdvice ? 'debug' : LOG_LEVELS[level]](message);
+  });
+}
+
 /** graphile-worker keeps a job that has used its attempts until it is told to delete it. */
 function createCleanupJob(queueOptions) {
   async function deleteFailedJobs() {
@@ -64,7 +72,7 @@ export async function startWorker({ config, logger, jobs }) {
 
   const queueOptions = {
     pgPool,
-    logger: new Logger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
+    logger: createQueueLogger(logger),
   };
   const allJobs = [...jobs, createCleanupJob(queueOptions)];
   let runner = await startRunner(queueOptions, allJobs);

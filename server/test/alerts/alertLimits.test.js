@@ -82,6 +82,12 @@ test('returns the existing alert for a repeated request, even at the limit', asy
   expect(response.body.id).toBe(alert.id);
 });
 
+test('returns 429 for the 31st vacancy alert request in a minute', async () => {
+  const responses = await Promise.all(times(31, () => postVacancyAlert(member, campsite)));
+
+  expect(countBy(responses, 'status')).toEqual({ 201: 30, 429: 1 });
+});
+
 test('saves every alert of a batch', async () => {
   const checkIns = ['2027-06-05', '2027-06-12', '2027-06-19'];
 

@@ -125,7 +125,7 @@ test('discards a deferred push when its alert is cancelled', async () => {
 test('discards a deferred push when the account is deleted', async () => {
   const alert = await createAlertWithDeferredPush();
 
-  await requestAs(alert.member).delete('/me');
+  await requestAs(alert.member).delete('/me').expect(204);
 
   expect(await listNotificationStatuses()).toEqual(['discarded']);
 });

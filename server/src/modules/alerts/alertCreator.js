@@ -1,4 +1,5 @@
 import { differenceWith, isNil } from 'lodash-es';
+import { createRateLimiter } from '../../database/rateLimiter.js';
 import { ApiError } from '../../errors.js';
 import * as alertQueries from './alertQueries.js';
 import {
@@ -11,8 +12,13 @@ import {
 import { assertOpeningIsUpcoming } from './openingRules.js';
 import { getBaseline, getStayAvailability, indexAvailability } from './vacancyRules.js';
 
+/** Each request for vacancy alerts reads the campsite's feeds, which belong to a third party. */
+const VACANCY_REQUEST_LIMIT = { name: 'vacancy_alert_requests', limit: 30, windowSeconds: 60 };
+
 /** Validates and stores new alerts. Its functions return table rows. */
 export function createAlertCreator({ database, clock, availabilityService, campsiteService }) {
+  const rateLimiter = createRateLimiter(database, VACANCY_REQUEST_LIMIT);
+
   /** Inserts all of `alerts` or none. An identical current alert is returned in place of a new one. */
   function saveAlerts(userId, alerts) {
     return database.transaction(async (transaction) => {
@@ -32,6 +38,7 @@ export function createAlertCreator({ database, clock, availabilityService, camps
 
   async function createVacancyAlerts(userId, { campsiteId, checkIns, nights, zone = null }) {
     for (const checkIn of checkIns) assertCheckInInRange(checkIn, clock.getCurrentTime());
+    await rateLimiter.consumePoint(userId);
     const calendar = await availabilityService.refreshCalendar(campsiteId);
     assertZoneExists(zone, calendar.zones);
 

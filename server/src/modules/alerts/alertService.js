@@ -1,4 +1,4 @@
-import { map, omit } from 'lodash-es';
+import { map } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { ApiError } from '../../errors.js';
 import { addDuration } from '../../utils/seoulTime.js';
@@ -11,7 +11,6 @@ import { createPushDispatcher } from './pushDispatcher.js';
 import { createVacancyChecker } from './vacancyChecker.js';
 
 const NOTIFICATION_RETENTION_DAYS = 7;
-const INTERNAL_FIELDS = ['hasSeenFull', 'notifiedOpensAt'];
 
 export function createAlertService(services) {
   const { database, clock, campsiteService } = services;
@@ -22,9 +21,9 @@ export function createAlertService(services) {
 
   async function toAlerts(rows) {
     const campsitesById = await campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId'));
-    return rows.map((row) => ({
-      ...omit(row, INTERNAL_FIELDS),
-      campsite: campsitesById.get(row.campsiteId),
+    return rows.map(({ hasSeenFull, notifiedOpensAt, ...alert }) => ({
+      ...alert,
+      campsite: campsitesById.get(alert.campsiteId),
     }));
   }
 

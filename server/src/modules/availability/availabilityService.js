@@ -57,9 +57,11 @@ export function createAvailabilityService({
     }
   }
 
+  /** Throws `campsite_not_found` for an unknown id. */
   async function isCampsiteSupported(campsiteId) {
+    if (await bookingSource.supportsCampsite(campsiteId)) return true;
     await campsiteService.getCampsite(campsiteId);
-    return bookingSource.supportsCampsite(campsiteId);
+    return false;
   }
 
   async function fetchCalendar(campsiteId) {
