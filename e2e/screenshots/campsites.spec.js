@@ -118,6 +118,7 @@ test('a complete campsite', async ({ page, context, api, t, captureScreenshot })
 test('incomplete and unusual campsites', async ({ page, api, t, captureScreenshot }) => {
   const queriesByState = {
     photos: '물안개 강변',
+    'phone-only': 'Starfield Plateau',
     closed: '눈꽃 고원',
     'long-name': '별헤는 프라이빗',
     sparse: '느티나무 농원 파주',

@@ -48,6 +48,14 @@ test('dials the phone number', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:0310000104');
 });
 
+test('offers a call in place of Reserve', async () => {
+  await openCampsite({ reservationUrl: null, phone: '031-000-0106' });
+
+  await pressControl('Call');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:0310000106');
+});
+
 test('expands a long description', async () => {
   await openCampsite({ description: `${'Quiet and shaded. '.repeat(20)}Last sentence.` });
   expect(screen.queryByText(/Last sentence/)).toBeNull();

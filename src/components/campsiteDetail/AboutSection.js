@@ -2,7 +2,7 @@ import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenExternalUrl } from '../../hooks/useOpenWebPage';
+import { useDialPhone } from '../../hooks/useDialPhone';
 import { colors, spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -15,7 +15,7 @@ const EXCERPT_OPTIONS = { length: 160, separator: ' ', omission: '…' };
 /** The tagline, description and phone number. Renders nothing when the campsite has none. */
 export default function AboutSection({ campsite }) {
   const { t } = useTranslation();
-  const openExternalUrl = useOpenExternalUrl();
+  const dialPhone = useDialPhone();
   const [isExpanded, setIsExpanded] = useState(false);
   const { tagline, description, phone } = campsite;
   if (!tagline && !description && !phone) return null;
@@ -50,7 +50,7 @@ export default function AboutSection({ campsite }) {
             icon="call-outline"
             title={phone}
             aria-label={t('campsite.about.call', { phone })}
-            onPress={() => openExternalUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => dialPhone(phone)}
           />
         )}
       </ListCard>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../hooks/useMember';
+import CampsiteVacancyAlerts from '../alerts/CampsiteVacancyAlerts';
 import OpeningAlertRow from '../alerts/OpeningAlertRow';
 import VacancyUnsupportedNotice from '../alerts/VacancyUnsupportedNotice';
 import DataCredit from '../campsites/DataCredit';
@@ -24,6 +25,7 @@ function CampsiteSections({ campsite }) {
   return (
     <>
       {campsite.isClosed && <ClosedNotice closedUntil={campsite.closedUntil} />}
+      <CampsiteVacancyAlerts campsite={campsite} />
       <AmenityList amenities={campsite.amenities} />
       <ListCard>
         <OpeningAlertRow campsite={campsite} />

@@ -1,0 +1,7 @@
+import { useOpenExternalUrl } from './useOpenWebPage';
+
+/** Returns `dialPhone(phone)`, which opens the dialler with the number. */
+export function useDialPhone() {
+  const openExternalUrl = useOpenExternalUrl();
+  return (phone) => openExternalUrl(`tel:${phone.replace(/[^\d+]/g, '')}`);
+}
