@@ -1,16 +1,20 @@
 import { useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const BOTTOM_THRESHOLD = 48;
 
 /**
- * Returns FlashList props that keep the list at its bottom while `isAtBottom`, when rows are added
+ * Returns FlashList props that keep the list at its bottom while `shouldFollow`, when rows are added
  * and when the keyboard or the composer resizes it.
  */
-export function useBottomAnchoring(listRef, isAtBottom, setIsAtBottom) {
+export function useBottomAnchoring(listRef, shouldFollow, setIsAtBottom) {
+  const isMotionReduced = useReducedMotion();
   const lastOffsetRef = useRef(0);
+  const isDraggingRef = useRef(false);
 
   function keepAtBottom(isAnimated) {
-    if (isAtBottom) listRef.current?.getNativeScrollRef().scrollToEnd({ animated: isAnimated });
+    if (!shouldFollow || isDraggingRef.current) return;
+    listRef.current?.getNativeScrollRef().scrollToEnd({ animated: isAnimated });
   }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -21,12 +25,23 @@ export function useBottomAnchoring(listRef, isAtBottom, setIsAtBottom) {
     lastOffsetRef.current = contentOffset.y;
   }
 
+  /** A list that is too short to scroll sends no scroll event. */
+  function handleLoad() {
+    const list = listRef.current;
+    if (list.getChildContainerDimensions().height <= list.getWindowSize().height)
+      setIsAtBottom(true);
+  }
+
+  function setIsDragging(isDragging) {
+    isDraggingRef.current = isDragging;
+  }
+
   return {
     onScroll: handleScroll,
-    onContentSizeChange: () => keepAtBottom(true),
+    onScrollBeginDrag: () => setIsDragging(true),
+    onScrollEndDrag: () => setIsDragging(false),
+    onContentSizeChange: () => keepAtBottom(!isMotionReduced),
     onLayout: () => keepAtBottom(false),
-    // A list that is too short to scroll sends no scroll event.
-    onEndReached: () => setIsAtBottom(true),
-    onEndReachedThreshold: 0,
+    onLoad: handleLoad,
   };
 }

@@ -2,21 +2,18 @@ import { useDispatch } from 'react-redux';
 import { useListMessagesMutation } from '../services/chatApi';
 import { olderPageReceived } from '../store/chatRoomsSlice';
 
-export function useOlderMessages({ campsiteId, oldestSequence }) {
+export function useOlderMessages({ campsiteId, oldestSequence: cursor }) {
   const dispatch = useDispatch();
   const [listMessages, { isLoading, isError }] = useListMessagesMutation();
+  const hasOlderMessages = cursor > 0;
 
-  /** Loads one page, or as many as it takes to pass `targetSequence`. */
-  async function loadOlderMessages(targetSequence = oldestSequence) {
-    if (isLoading) return;
-    let cursor = oldestSequence;
-    while (cursor > 0 && cursor >= targetSequence) {
-      const { data: page } = await listMessages({ campsiteId, cursor });
-      if (!page) return;
-      dispatch(olderPageReceived({ campsiteId, cursor, page }));
-      cursor = Number(page.nextCursor ?? 0);
-    }
+  /** Resolves to the request's error, if any. */
+  async function loadOlderMessages() {
+    if (isLoading || !hasOlderMessages) return undefined;
+    const { data: page, error } = await listMessages({ campsiteId, cursor });
+    if (page) dispatch(olderPageReceived({ campsiteId, cursor, page }));
+    return error;
   }
 
-  return { hasOlderMessages: oldestSequence > 0, isLoading, isError, loadOlderMessages };
+  return { cursor, hasOlderMessages, isLoading, isError, loadOlderMessages };
 }

@@ -1,29 +1,34 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 
-/** `showOriginal(quote)` loads the quoted message if necessary, scrolls to it and highlights it. */
-export function useQuoteNavigation(listRef, rows, loadOlderMessages) {
-  const [quote, setQuote] = useState(null);
-  const highlightedMessageId = quote?.id ?? null;
+/** `showOriginal(quote)` pages back to the quoted message, scrolls to it and highlights it. */
+export function useQuoteNavigation(listRef, rows, { cursor, loadOlderMessages }) {
+  const [target, setTarget] = useState(null);
+  const highlightedMessageId = target?.id ?? null;
   const index = rows.findIndex((row) => row.message.id === highlightedMessageId);
   const isLoaded = index >= 0;
 
-  const loadOriginal = useEffectEvent(() => loadOlderMessages(quote.sequence));
-  const scrollToOriginal = useEffectEvent(() =>
+  const loadNextPage = useEffectEvent(loadOlderMessages);
+  const scrollToTarget = useEffectEvent(() =>
     listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: true }),
   );
 
   useEffect(() => {
-    if (quote && !isLoaded) loadOriginal();
-  }, [quote, isLoaded]);
+    if (!target || target.sequence > cursor) return;
+    loadNextPage().then((error) => {
+      if (error) setTarget(null);
+    });
+  }, [target, cursor]);
 
   useEffect(() => {
     if (!isLoaded) return undefined;
-    scrollToOriginal();
-    const timeoutId = setTimeout(() => setQuote(null), HIGHLIGHT_DURATION_MS);
+    scrollToTarget();
+    const timeoutId = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [quote, isLoaded]);
+  }, [target, isLoaded]);
 
-  return { highlightedMessageId, showOriginal: setQuote };
+  const showOriginal = useCallback(({ id, sequence }) => setTarget({ id, sequence }), []);
+
+  return { highlightedMessageId, showOriginal };
 }

@@ -5,7 +5,6 @@ import ChatSkeleton from '../components/chat/ChatSkeleton';
 import Conversation from '../components/chat/Conversation';
 import ComposerScreen from '../components/common/ComposerScreen';
 import ErrorState from '../components/common/ErrorState';
-import OfflineBanner from '../components/common/OfflineBanner';
 import { useUpdateChatDraft } from '../hooks/useChatDraft';
 import { useChatRoom } from '../hooks/useChatRoom';
 
@@ -30,7 +29,6 @@ export default function ChatScreen({ route }) {
   return (
     <ComposerScreen>
       <ChatHeader room={room} />
-      {room.isLoaded && <OfflineBanner savedAt={room.updatedAt} />}
       {renderContent()}
       <ChatFooter room={room} inputRef={inputRef} />
     </ComposerScreen>

@@ -1,5 +1,4 @@
 import { connectionChanged, messageReceived, selectRoom } from '../store/chatRoomsSlice';
-import { roomSaved } from '../store/chatSlice';
 import { endSession, selectToken } from '../store/sessionSlice';
 import { startOutboxSender } from './chatOutboxSender';
 import { openChatSocket } from './chatSocket';
@@ -9,7 +8,7 @@ import { createChatSynchronizer } from './chatSynchronizer';
  * Keeps a room in the store current and sends the outbox of `userId`, the owner of `token`.
  * Returns a function that disconnects.
  */
-export function connectToRoom(store, { campsiteId, userId, token }) {
+export function connectToRoom(store, { campsiteId, userId, token, onSynced }) {
   const { dispatch, getState } = store;
   const synchronizer = createChatSynchronizer(store, campsiteId, handleSynced);
   const { sendFrame, closeSocket } = openChatSocket({
@@ -21,14 +20,9 @@ export function connectToRoom(store, { campsiteId, userId, token }) {
   /** Exists from `room.joined` until the socket closes. */
   let outboxSender = null;
 
-  function saveRoom() {
-    const room = selectRoom(getState(), campsiteId);
-    if (room.revision !== null) dispatch(roomSaved({ campsiteId, room }));
-  }
-
   function handleSynced() {
     if (outboxSender) dispatch(connectionChanged({ campsiteId, status: 'live' }));
-    saveRoom();
+    onSynced();
   }
 
   function handleDisconnect(status) {
@@ -78,6 +72,5 @@ export function connectToRoom(store, { campsiteId, userId, token }) {
     synchronizer.stopSynchronizer();
     closeSocket();
     handleDisconnect('connecting');
-    saveRoom();
   };
 }

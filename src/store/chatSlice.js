@@ -16,8 +16,8 @@ function removeStoredEntries(outbox, messages) {
   for (const { clientMessageId, userId } of messages) remove(outbox, { clientMessageId, userId });
 }
 
-function createRoomSnapshot(room) {
-  const visibleMessages = listVisibleMessages(room);
+function createRoomSnapshot(room, blockedUserIds) {
+  const visibleMessages = listVisibleMessages(room, blockedUserIds);
   const messages = visibleMessages.slice(-MAX_SAVED_MESSAGE_COUNT);
   const isTruncated = messages.length < visibleMessages.length;
   return {
@@ -60,11 +60,15 @@ export const chatSlice = createSlice({
     roomRead(state, { payload: { campsiteId, sequence } }) {
       state.lastReadSequences[campsiteId] = sequence;
     },
-    roomSaved(state, { payload: { campsiteId, room } }) {
-      remove(state.savedRooms, { campsiteId });
-      if (room.messages.length === 0) return;
-      state.savedRooms.unshift({ campsiteId, snapshot: createRoomSnapshot(room) });
-      state.savedRooms.splice(MAX_SAVED_ROOM_COUNT);
+    roomSaved: {
+      prepare: (campsiteId, room, blockedUserIds) => ({
+        payload: { campsiteId, snapshot: createRoomSnapshot(room, blockedUserIds) },
+      }),
+      reducer(state, { payload }) {
+        remove(state.savedRooms, { campsiteId: payload.campsiteId });
+        if (payload.snapshot.messages.length > 0) state.savedRooms.unshift(payload);
+        state.savedRooms.splice(MAX_SAVED_ROOM_COUNT);
+      },
     },
   },
   extraReducers: (builder) =>

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
+  endSocketOutage,
+  revokeSession,
+  setHalfOpen,
+  startSocketOutage,
+} from '../support/chatFaults';
+import {
   addMessage,
   addMessages,
-  CHAT_PATH,
   chooseMessageAction,
   COMPOSER_LABEL,
   listMessageTexts,
@@ -13,34 +18,11 @@ import {
 import { fakeChatServer } from '../support/fakeChatServer';
 import { setAppState, setOnline } from '../support/fakeDevice';
 import { createProblemReply } from '../support/mockServer';
-import { advanceTime, enterText, pressControl, restartApp } from '../support/renderApp';
+import { advanceTime, pressControl, restartApp } from '../support/renderApp';
 import { completeSignIn } from '../support/signIn';
-
-const MAX_RECONNECTION_DELAY_MS = 15_000;
 
 function listStoredTexts() {
   return fakeChatServer.messages.map((message) => message.text);
-}
-
-async function startSocketOutage() {
-  fakeChatServer.isAcceptingSockets = false;
-  fakeChatServer.closeSockets();
-  await advanceTime(50);
-}
-
-async function endSocketOutage() {
-  fakeChatServer.isAcceptingSockets = true;
-  await advanceTime(MAX_RECONNECTION_DELAY_MS + 100);
-}
-
-function setHalfOpen(isHalfOpen) {
-  fakeChatServer.listOpenSockets()[0].isHalfOpen = isHalfOpen;
-}
-
-async function revokeSession() {
-  fakeChatServer.broadcastFrame({ type: 'error', code: 'session_expired' });
-  fakeChatServer.closeSockets(4401);
-  await advanceTime(50);
 }
 
 describe('sending', () => {
@@ -303,28 +285,5 @@ describe('connection', () => {
     await revokeSession();
 
     expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
-  });
-});
-
-describe('offline', () => {
-  test('disables sending and says why', async () => {
-    await renderChat();
-    await enterText(COMPOSER_LABEL, 'Hello');
-
-    await setOnline(false);
-
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-    expect(screen.getByText(/You can’t send while offline/)).toBeOnTheScreen();
-  });
-
-  test('shows the saved messages with their time after a restart', async () => {
-    addMessage('Firewood is back.');
-    await renderChat();
-    await setOnline(false);
-
-    await restartApp({ path: CHAT_PATH });
-
-    expect(screen.getByText('Firewood is back.')).toBeOnTheScreen();
-    expect(screen.getByText('Offline. Last updated 10:00.')).toBeOnTheScreen();
   });
 });

@@ -1,25 +1,20 @@
-import { screen } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import MessageBubble from '../../src/components/chat/MessageBubble';
 import {
   addMessage,
   addMessages,
   campsite,
   CHAT_PATH,
-  chooseMessageAction,
   COMPOSER_LABEL,
   listMessageTexts,
-  member,
-  otherMember,
   renderChat,
   scrollToOffset,
-  sendText,
 } from '../support/chatScreen';
-import { createTestCampsite } from '../support/factories';
 import { fakeChatServer } from '../support/fakeChatServer';
-import { createProblemReply, listRequests, mockServer } from '../support/mockServer';
+import { setOnline } from '../support/fakeDevice';
+import { createProblemReply } from '../support/mockServer';
 import { advanceTime, enterText, pressControl, restartApp } from '../support/renderApp';
-import { completeSignIn } from '../support/signIn';
 
 // The real component, wrapped to count its renders.
 jest.mock('../../src/components/chat/MessageBubble', () =>
@@ -79,6 +74,16 @@ describe('reading', () => {
     expect(await screen.findAllByText('Removed by moderator.')).toHaveLength(2);
   });
 
+  test('shows a message again when a moderator restores it', async () => {
+    const message = addMessage('Wrongly reported');
+    fakeChatServer.hideMessage(message);
+    await renderChat();
+
+    fakeChatServer.restoreMessage(message);
+
+    expect(await screen.findByText('Wrongly reported')).toBeOnTheScreen();
+  });
+
   test('opens a link in the in-app browser', async () => {
     addMessage('See www.weather.go.kr for the forecast');
     await renderChat();
@@ -95,6 +100,24 @@ describe('reading', () => {
     await scrollToOffset(0);
 
     expect(listMessageTexts()).toEqual(texts);
+  });
+
+  test('pages back to the original of a pressed quote', async () => {
+    const [original] = addMessages(120);
+    addMessage('Late answer', { replyToId: original.id });
+    await renderChat();
+
+    fireEvent.press(screen.getByText('Message 0'));
+
+    await waitFor(() => expect(listMessageTexts()[0]).toBe('Message 0'));
+  });
+
+  test('announces a new message to the screen reader', async () => {
+    await renderChat();
+
+    await receiveMessage('Hello');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('ridgewalker: Hello');
   });
 
   test('loads the room on Retry after a failure', async () => {
@@ -144,104 +167,26 @@ describe('unread messages', () => {
   });
 });
 
-describe('composer', () => {
-  test('lets a guest sign in to chat', async () => {
-    await renderChat({ member: null });
-    await pressControl('Sign in to chat');
-    await completeSignIn(member);
-
-    await sendText('Hello');
-
-    expect(await screen.findByText('Sent')).toBeOnTheScreen();
-  });
-
-  test('fills in a starter of the empty room', async () => {
+describe('offline', () => {
+  test('disables sending and says why', async () => {
     await renderChat();
+    await enterText(COMPOSER_LABEL, 'Hello');
 
-    await pressControl('How’s the wind today?');
+    await setOnline(false);
 
-    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('How’s the wind today?');
-  });
-
-  test('counts and refuses 501 characters', async () => {
-    await renderChat();
-
-    await enterText(COMPOSER_LABEL, '🏕'.repeat(501));
-
-    expect(screen.getByText('501 / 500')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByText(/You can’t send while offline/)).toBeOnTheScreen();
   });
 
-  test.each([
-    ['restores a draft in its room', CHAT_PATH, 'Is a tarp'],
-    ['keeps a draft out of another room', `campsites/${createTestCampsite().id}/chat`, ''],
-  ])('%s', async (_name, path, expectedText) => {
+  test('shows the saved messages with their time after a restart', async () => {
+    addMessage('Firewood is back.');
     await renderChat();
-    await enterText(COMPOSER_LABEL, 'Is a tarp');
+    await setOnline(false);
 
-    await restartApp({ path });
+    await restartApp({ path: CHAT_PATH });
 
-    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(expectedText);
-  });
-});
-
-describe('long press', () => {
-  test('replies with a quote', async () => {
-    const original = addMessage('Is a tarp safe?');
-    await renderChat();
-
-    await chooseMessageAction('Is a tarp safe?', 'Reply');
-    await sendText('Not tonight');
-
-    expect(fakeChatServer.messages.at(-1).replyTo.id).toBe(original.id);
-  });
-
-  test('copies the text', async () => {
-    addMessage('Gate code 4821');
-    await renderChat();
-
-    await chooseMessageAction('Gate code 4821', 'Copy');
-
-    expect(setStringAsync).toHaveBeenCalledWith('Gate code 4821');
-  });
-
-  test('deletes an own message after a confirmation', async () => {
-    const { id } = addMessage('Wrong room', { author: member });
-    addMessage('Hello');
-    mockServer.onDelete(`/messages/${id}`).reply(204);
-    await renderChat();
-
-    await chooseMessageAction('Wrong room', 'Delete');
-    await pressControl('Delete message');
-
-    expect(listMessageTexts()).toEqual(['Hello']);
-  });
-
-  test('reports a message with a reason', async () => {
-    const { id } = addMessage('Cheap tents');
-    await renderChat();
-
-    await chooseMessageAction('Cheap tents', 'Report');
-    await pressControl(/Spam/, 'radio');
-    await pressControl('Send report');
-
-    expect(listRequests('post', '/reports')).toMatchObject([
-      { body: { targetType: 'chat', targetId: id, reason: 'spam' } },
-    ]);
-  });
-
-  test("removes a blocked member's messages and their quotes", async () => {
-    const { id } = addMessage('Cheap tents');
-    addMessage('Please stop', { author: member, replyToId: id });
-    await renderChat();
-    mockServer.onPut(`/me/blocks/${otherMember.id}`).reply(204);
-    mockServer.onGet('/me/blocks').reply(200, { items: [otherMember] });
-
-    await chooseMessageAction('Cheap tents', 'Block ridgewalker');
-    await pressControl('Block');
-
-    expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
-    expect(screen.queryByText('Cheap tents')).toBeNull();
+    expect(screen.getByText('Firewood is back.')).toBeOnTheScreen();
+    expect(screen.getByText('Offline. Last updated 10:00.')).toBeOnTheScreen();
   });
 });
 

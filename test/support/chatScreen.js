@@ -35,7 +35,7 @@ export async function sendText(text) {
 }
 
 export async function chooseMessageAction(text, actionLabel) {
-  fireEvent(screen.getByText(text), 'longPress');
+  fireEvent(screen.getAllByText(text)[0], 'longPress');
   await pressControl(actionLabel);
 }
 

@@ -16,7 +16,7 @@ export default function HistoryHeader({ olderMessages }) {
           icon={isError ? 'refresh' : 'time-outline'}
           label={t(isError ? 'chat.history.retry' : 'chat.history.load')}
           isLoading={isLoading}
-          onPress={() => loadOlderMessages()}
+          onPress={loadOlderMessages}
         />
       ) : (
         <AppText variant="caption" color={colors.secondaryText} align="center" numberOfLines={2}>

@@ -52,9 +52,7 @@ export default function MessageBubble({ row, onSelect, onPressQuote }) {
       {replyTo && (
         <Pressable
           accessible={false}
-          onPress={
-            replyTo.deleted || isQuoteBlocked ? handlePress : () => onPressQuote({ ...replyTo })
-          }
+          onPress={replyTo.deleted || isQuoteBlocked ? handlePress : () => onPressQuote(replyTo)}
           onLongPress={handleLongPress}
         >
           <MessageQuote quote={replyTo} isBlocked={isQuoteBlocked} isOnAccent={isOwn} />

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomAnchoring } from '../../hooks/useBottomAnchoring';
 import { useChatReadPosition } from '../../hooks/useChatReadPosition';
@@ -23,7 +23,6 @@ export default function MessageList({ room, onSelectMessage }) {
   const { hasOlderMessages, loadOlderMessages } = olderMessages;
   const { isAtBottom, setIsAtBottom, firstNewMessageId, anchorMessageId } =
     useChatReadPosition(room);
-  const anchoringProps = useBottomAnchoring(listRef, isAtBottom, setIsAtBottom);
 
   const rows = useMemo(() => {
     const options = { memberId, firstNewMessageId, blockedUserIds };
@@ -33,11 +32,10 @@ export default function MessageList({ room, onSelectMessage }) {
     return hasOlderMessages && messages.length > 1 ? allRows.slice(1) : allRows;
   }, [messages, outbox, memberId, firstNewMessageId, blockedUserIds, hasOlderMessages]);
 
-  const { highlightedMessageId, showOriginal } = useQuoteNavigation(
-    listRef,
-    rows,
-    loadOlderMessages,
-  );
+  const { highlightedMessageId, showOriginal } = useQuoteNavigation(listRef, rows, olderMessages);
+  // The older pages that a quote loads must not pull the list back down.
+  const shouldFollow = isAtBottom && highlightedMessageId === null;
+  const anchoringProps = useBottomAnchoring(listRef, shouldFollow, setIsAtBottom);
 
   const renderRow = useCallback(
     ({ item: row }) => (
@@ -51,15 +49,17 @@ export default function MessageList({ room, onSelectMessage }) {
     [highlightedMessageId, onSelectMessage, showOriginal],
   );
 
-  const scrollToLatest = useCallback(() => {
+  function scrollToLatest() {
     setIsAtBottom(true);
     listRef.current.getNativeScrollRef().scrollToEnd({ animated: false });
-  }, [setIsAtBottom]);
+  }
 
-  const lastQueuedId = outbox.at(-1)?.errorCode === null ? outbox.at(-1).clientMessageId : null;
+  const lastEntry = outbox.at(-1);
+  const lastQueuedId = lastEntry?.errorCode === null ? lastEntry.clientMessageId : null;
+  const showQueuedMessage = useEffectEvent(scrollToLatest);
   useEffect(() => {
-    if (lastQueuedId) scrollToLatest();
-  }, [lastQueuedId, scrollToLatest]);
+    if (lastQueuedId) showQueuedMessage();
+  }, [lastQueuedId]);
 
   const anchorIndex = rows.findIndex((row) => row.message.id === anchorMessageId);
 
@@ -75,7 +75,7 @@ export default function MessageList({ room, onSelectMessage }) {
         renderItem={renderRow}
         initialScrollIndex={anchorMessageId ? Math.max(anchorIndex, 0) : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-        onStartReached={() => loadOlderMessages()}
+        onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         ListHeaderComponent={<HistoryHeader olderMessages={olderMessages} />}
         keyboardShouldPersistTaps="handled"

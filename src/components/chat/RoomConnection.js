@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { useBlockedUserIds } from '../../hooks/useBlockedUserIds';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { connectToRoom } from '../../services/chatConnection';
 import { roomCreated, roomReleased, selectRoom } from '../../store/chatRoomsSlice';
-import { outboxTimedOut, selectRoomOutbox, selectRoomSnapshot } from '../../store/chatSlice';
+import {
+  outboxTimedOut,
+  roomSaved,
+  selectRoomOutbox,
+  selectRoomSnapshot,
+} from '../../store/chatSlice';
 import { selectCurrentUser } from '../../store/currentUserSlice';
 import { selectIsForeground } from '../../store/deviceSlice';
 import { selectToken } from '../../store/sessionSlice';
@@ -15,6 +21,7 @@ export default function RoomConnection({ campsiteId }) {
   const store = useStore();
   const token = useSelector(selectToken);
   const userId = useSelector(selectCurrentUser)?.id;
+  const blockedUserIds = useBlockedUserIds();
   const isOnline = useIsOnline();
   const isForeground = useSelector(selectIsForeground);
   const reconnectRequestCount = useSelector(
@@ -24,6 +31,12 @@ export default function RoomConnection({ campsiteId }) {
     selectRoomOutbox(state, campsiteId).find((entry) => entry.errorCode === null),
   );
 
+  const saveRoom = useEffectEvent(() => {
+    const room = selectRoom(store.getState(), campsiteId);
+    // The list of blocked users is unknown offline, so their messages are not saved.
+    store.dispatch(roomSaved(campsiteId, room, blockedUserIds));
+  });
+
   useEffect(() => {
     const snapshot = selectRoomSnapshot(store.getState(), campsiteId);
     store.dispatch(roomCreated({ campsiteId, snapshot }));
@@ -31,7 +44,11 @@ export default function RoomConnection({ campsiteId }) {
 
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
-    return connectToRoom(store, { campsiteId, userId, token });
+    const disconnect = connectToRoom(store, { campsiteId, userId, token, onSynced: saveRoom });
+    return () => {
+      disconnect();
+      saveRoom();
+    };
   }, [store, campsiteId, userId, token, isOnline, isForeground, reconnectRequestCount]);
 
   // Declared after the connection, whose cleanup saves the room before this one releases it.

@@ -1,8 +1,11 @@
 import pLimit from 'p-limit';
+import { createRateLimiter } from '../../database/rateLimiter.js';
 import { ApiError } from '../../errors.js';
 import { assertCanContribute } from '../users/userPermissions.js';
 import { closeWithError, sendError, sendFrame } from './frameDelivery.js';
 import { assertClientFrame, getSchemaValidator, parseFrame } from './frameValidation.js';
+
+const REPORT_RATE_LIMIT = { name: 'chat_reports', limit: 20, windowSeconds: 60 };
 
 /** Returns `error` if it is an ApiError. Any other is logged and reported as `internal_error`. */
 export function toSocketError(error, logger) {
@@ -12,7 +15,9 @@ export function toSocketError(error, logger) {
 }
 
 /** Returns `answerFrames(socket, connection)`, which answers each client frame with one frame. */
-export function createClientFrameHandler({ logger, authService, chatService, reportService }) {
+export function createClientFrameHandler(services) {
+  const { database, logger, authService, chatService, reportService } = services;
+  const reportRateLimiter = createRateLimiter(database, REPORT_RATE_LIMIT);
   const isId = getSchemaValidator('Id');
 
   /** Runs for each write: the user can be suspended, or the session end, while the socket is open. */
@@ -38,6 +43,7 @@ export function createClientFrameHandler({ logger, authService, chatService, rep
 
     async 'report.create'({ messageId, reason }, connection) {
       const userId = await authenticateContributor(connection);
+      await reportRateLimiter.consumePoint(userId);
       await reportService.createReport(userId, { targetType: 'chat', targetId: messageId, reason });
       return { type: 'report.ack', messageId };
     },

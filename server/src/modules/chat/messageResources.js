@@ -1,16 +1,3 @@
-import { pick } from 'lodash-es';
-
-const MESSAGE_FIELDS = [
-  'id',
-  'campsiteId',
-  'clientMessageId',
-  'sequence',
-  'revision',
-  'hidden',
-  'deleted',
-  'sentAt',
-];
-
 function toAuthor(id, nickname) {
   return id ? { id, nickname } : null;
 }
@@ -30,11 +17,18 @@ function toQuote(row) {
 /** Every response and frame is built here, so hidden text is withheld in one place. */
 export function toChatMessage(row) {
   return {
-    ...pick(row, MESSAGE_FIELDS),
+    id: row.id,
+    campsiteId: row.campsiteId,
+    clientMessageId: row.clientMessageId,
     userId: row.authorId,
     author: toAuthor(row.authorId, row.authorNickname),
     text: row.hidden ? null : row.text,
     replyTo: row.replyToId ? toQuote(row) : null,
+    sequence: row.sequence,
+    revision: row.revision,
+    hidden: row.hidden,
+    deleted: row.deleted,
+    sentAt: row.sentAt,
   };
 }
 
