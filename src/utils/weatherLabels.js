@@ -40,12 +40,16 @@ export function formatUpcomingDay(time, currentTime) {
   return formatSeoulTime(time, 'fullWeekday');
 }
 
-/** Returns the span of consecutive `hours`: "today, 16:00–21:00" or "today 22:00 – tomorrow 03:00". */
-export function formatPeriod(hours, currentTime) {
+/**
+ * Returns the span of consecutive `hours`: "today, 16:00–21:00", "today 22:00 – tomorrow 03:00" or,
+ * when its end is beyond the forecast, "from today 16:00".
+ */
+export function formatPeriod(hours, currentTime, { isOpenEnded = false } = {}) {
   const firstTime = hours[0].time;
   const lastTime = hours.at(-1).time;
   const isSingleDay = getSeoulDate(firstTime) === getSeoulDate(lastTime);
-  return i18n.t(isSingleDay ? 'weather.period.singleDay' : 'weather.period.multipleDays', {
+  const rangeKey = isSingleDay ? 'weather.period.singleDay' : 'weather.period.multipleDays';
+  return i18n.t(isOpenEnded ? 'weather.period.openEnded' : rangeKey, {
     startDay: formatUpcomingDay(firstTime, currentTime),
     startTime: formatSeoulTime(firstTime, 'time'),
     endDay: formatUpcomingDay(lastTime, currentTime),

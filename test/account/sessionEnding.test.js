@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import {
+  CHECKLIST_PATH,
+  createTestChecklist,
+  storeGuestChecklists,
+} from '../support/checklistFixtures';
 import { createTestMember } from '../support/factories';
 import { setOnline } from '../support/fakeDevice';
 import { createProblemReply, listRequests, mockServer } from '../support/mockServer';
@@ -7,9 +12,23 @@ import { advanceTime, pressControl, renderApp, restartApp, TEST_TOKEN } from '..
 
 const GUEST_TITLE = 'Camping as a guest';
 
-beforeEach(() => renderApp({ path: 'my', member: createTestMember({ nickname: 'pinecone' }) }));
+function openMyScreen() {
+  return renderApp({ path: 'my', member: createTestMember({ nickname: 'pinecone' }) });
+}
+
+test('the sign-out dialog mentions an unsynced checklist', async () => {
+  mockServer.onPut(CHECKLIST_PATH).networkError();
+  await storeGuestChecklists([createTestChecklist()]);
+  await openMyScreen();
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/Changes to 1 checklist haven’t reached your account/)).toBeOnTheScreen();
+});
 
 describe('sign-out', () => {
+  beforeEach(() => openMyScreen());
+
   async function confirmSignOut() {
     await pressControl('Sign out');
     await pressControl('Yes, sign out');
@@ -65,6 +84,7 @@ describe('account deletion', () => {
 
   beforeEach(async () => {
     mockServer.onDelete('/me').reply(204);
+    await openMyScreen();
     await pressControl('Delete account');
   });
 

@@ -35,25 +35,25 @@ export default function ForecastChart({ hours, selectedHour, onSelectTime }) {
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('weather.chart')}
-        aria-valuetext={describeHour(selectedHour, new Date())}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.chart}
-      >
-        {width > 0 && (
-          <>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('weather.chart')}
+      aria-valuetext={describeHour(selectedHour, new Date())}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View>
             <ChartPlot hours={hours} geometry={geometry} />
             <ChartCursor hour={selectedHour} index={selectedIndex} geometry={geometry} />
-          </>
-        )}
-      </View>
-    </GestureDetector>
+          </View>
+        </GestureDetector>
+      )}
+    </View>
   );
 }
 

@@ -12,7 +12,9 @@ export default function StrongWindNotice({ hourlyForecasts, maxLeadHours = Infin
   const [firstPeriod, ...laterPeriods] = listStrongWindPeriods(hourlyForecasts)
     .filter(([firstHour]) => hourlyForecasts.indexOf(firstHour) < maxLeadHours)
     .map((hours) => ({
-      period: formatPeriod(hours, currentTime),
+      period: formatPeriod(hours, currentTime, {
+        isOpenEnded: hours.at(-1) === hourlyForecasts.at(-1),
+      }),
       speed: formatWholeWindSpeed(getMaxValue(hours, 'windGust')),
     }));
   if (!firstPeriod) return null;
