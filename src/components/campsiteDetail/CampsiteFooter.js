@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDialPhone } from '../../hooks/useDialPhone';
@@ -10,25 +11,26 @@ export default function CampsiteFooter({ campsite }) {
   const { t } = useTranslation();
   const openWebPage = useOpenWebPage();
   const dialPhone = useDialPhone();
+  const navigation = useNavigation();
+
+  /** Without a booking site, the camper can still ask the campsite or other campers. */
+  function getPrimaryAction() {
+    const { id: campsiteId, reservationUrl, phone } = campsite;
+    if (reservationUrl) {
+      return { label: t('campsite.reserve'), onPress: () => openWebPage(reservationUrl) };
+    }
+    if (phone) return { label: t('campsite.call'), icon: 'call', onPress: () => dialPhone(phone) };
+    return {
+      label: t('campsite.tabs.chat'),
+      icon: 'chatbubbles',
+      onPress: () => navigation.navigate('Chat', { campsiteId }),
+    };
+  }
 
   return (
     <FooterBar style={styles.footer}>
       <VacancyAlertButton campsite={campsite} style={styles.alertButton} />
-      {campsite.reservationUrl && (
-        <Button
-          label={t('campsite.reserve')}
-          onPress={() => openWebPage(campsite.reservationUrl)}
-          style={styles.primaryButton}
-        />
-      )}
-      {!campsite.reservationUrl && Boolean(campsite.phone) && (
-        <Button
-          icon="call"
-          label={t('campsite.call')}
-          onPress={() => dialPhone(campsite.phone)}
-          style={styles.primaryButton}
-        />
-      )}
+      <Button {...getPrimaryAction()} style={styles.primaryButton} />
     </FooterBar>
   );
 }

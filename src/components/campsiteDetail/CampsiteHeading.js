@@ -46,5 +46,11 @@ const styles = StyleSheet.create({
   // The address's touch target already provides most of the gap below.
   heading: { marginBottom: -spacing.sm },
   name: { marginTop: spacing.sm },
-  address: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  address: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -22,5 +22,12 @@ export default function RegionGrid({ onSelect }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '22%', padding: spacing.md, borderRadius: radii.thumbnail },
+  cell: {
+    flexGrow: 1,
+    minWidth: '22%',
+    maxWidth: '60%',
+    paddingVertical: spacing.md,
+    paddingHorizontal: 5,
+    borderRadius: radii.thumbnail,
+  },
 });
