@@ -2292,14 +2292,21 @@ components:
       nullable: true
       description: Null when the content is deleted.
       additionalProperties: false
-      required: [title, text, photos, isHidden, createdAt, postId, campsite, context]
+      required: [text, photos, isHidden, post, campsite, context]
       properties:
-        title: { type: string, nullable: true, description: The title of the post. }
         text: { type: string }
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         isHidden: { type: boolean }
-        createdAt: { type: string, format: date-time }
-        postId: { type: string, nullable: true }
+        post:
+          type: object
+          nullable: true
+          description: The reported post, or the post of the reported comment.
+          additionalProperties: false
+          required: [id, title, isHidden]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            title: { type: string }
+            isHidden: { type: boolean }
         campsite: { $ref: '#/components/schemas/CampsiteReference' }
         context:
           type: array

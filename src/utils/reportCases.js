@@ -16,8 +16,8 @@ export function listDecisions({ status, content }) {
 
 /** Returns the arguments of `navigate` for the target's room or post, or null when it has none. */
 export function getTargetRoute({ targetType, content }) {
-  if (!content || (targetType === 'post' && content.isHidden)) return null;
+  if (!content || content.post?.isHidden) return null;
   return targetType === 'chat'
     ? ['Chat', { campsiteId: content.campsite.id }]
-    : ['PostDetail', { postId: content.postId }];
+    : ['PostDetail', { postId: content.post.id }];
 }

@@ -62,7 +62,7 @@ test("adds suggested photos after the campsite's own", async () => {
 test('edits a field that the correction does not name', async () => {
   await openReview({ field: 'other' });
 
-  await pressControl('Add a detail to edit');
+  await pressControl('Edit another detail');
   await pressControl('Phone number');
   await enterText('Phone number', '033-123-4567');
   await pressControl('Apply');

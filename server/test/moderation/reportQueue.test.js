@@ -66,12 +66,26 @@ describe('queue', () => {
     });
   });
 
+  test('shows a reply with its post and its parent comment', async () => {
+    const { id: postId } = await createTestPost({ title: 'Peg advice' });
+    const { id: parentId } = await createTestComment({ postId, text: 'Which length?' });
+    const reply = await createTestComment({ postId, parentId });
+    await createTestReports({ targetType: 'comment', targetId: reply.id });
+
+    const [reportCase] = await listCases(moderator);
+
+    expect(reportCase.content).toMatchObject({
+      post: { title: 'Peg advice' },
+      context: [{ text: 'Which length?' }],
+    });
+  });
+
   test('lists the oldest open case first', async () => {
     await createReportedPost({ title: 'Earlier' });
     testServer.clock.setCurrentTime('2027-05-15T10:00:00+09:00');
     await createReportedPost({ title: 'Later' });
 
-    expect(map(await listCases(moderator), 'content.title')).toEqual(['Earlier', 'Later']);
+    expect(map(await listCases(moderator), 'content.post.title')).toEqual(['Earlier', 'Later']);
   });
 
   test('pages through cases that opened at the same time', async () => {
@@ -79,7 +93,7 @@ describe('queue', () => {
 
     const reportCases = await listAllItems('/moderation/report-cases');
 
-    expect(map(reportCases, 'content.title').sort()).toEqual(['A', 'B', 'C']);
+    expect(map(reportCases, 'content.post.title').sort()).toEqual(['A', 'B', 'C']);
   });
 
   test('keeps the author of deleted content in its case', async () => {

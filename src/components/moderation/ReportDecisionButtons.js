@@ -49,5 +49,5 @@ export default function ReportDecisionButtons({ reportCase }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { minWidth: '42%', flexGrow: 1, flexShrink: 1 },
 });

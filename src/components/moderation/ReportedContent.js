@@ -14,11 +14,11 @@ const MAX_UNCOLLAPSED_LENGTH = 280;
 /** The reported text under its context. Links stay plain text, since they may be the offence. */
 export default function ReportedContent({ targetType, content }) {
   const { t } = useTranslation();
-  const { title, text, photos, campsite, context } = content;
+  const { text, photos, post, campsite, context } = content;
   const [isCollapsed, setIsCollapsed] = useState(
     text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT,
   );
-  const parentName = { chat: campsite?.name, comment: title }[targetType];
+  const parentName = { chat: campsite?.name, comment: post?.title }[targetType];
 
   return (
     <>
@@ -38,7 +38,7 @@ export default function ReportedContent({ targetType, content }) {
         </View>
       )}
       <LabelledBlock label={t(`moderation.reports.targets.${targetType}`)} tint={colors.danger}>
-        {targetType === 'post' && <AppText variant="subtitle">{title}</AppText>}
+        {targetType === 'post' && <AppText variant="subtitle">{post.title}</AppText>}
         <AppText numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>{text}</AppText>
         {isCollapsed && (
           <Button

@@ -1,4 +1,4 @@
-import { groupBy, map, pick, sumBy } from 'lodash-es';
+import { compact, groupBy, map, pick, sumBy } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import * as reportQueries from './reportQueries.js';
 
@@ -8,9 +8,11 @@ export function toCampsiteReference(campsite) {
   return campsite ? pick(campsite, ['id', 'name']) : null;
 }
 
-function toReportedContent(target, { usersById, campsitesById }) {
+function toReportedContent(target, { usersById, campsitesById, postsById }) {
+  const post = postsById.get(target.postId);
   return {
-    ...pick(target, ['title', 'text', 'photos', 'isHidden', 'createdAt', 'postId']),
+    ...pick(target, ['text', 'photos', 'isHidden']),
+    post: post ? pick(post, ['id', 'title', 'isHidden']) : null,
     campsite: toCampsiteReference(campsitesById.get(target.campsiteId)),
     context: target.context.map(({ authorId, text }) => ({
       author: usersById.get(authorId) ?? null,
@@ -45,12 +47,17 @@ export function createReportCaseList({ database, userService, campsiteService },
     ]);
     const targets = [...targetsById.values()];
     const contextAuthorIds = targets.flatMap((target) => map(target.context, 'authorId'));
-    const [usersById, campsitesById] = await Promise.all([
+    const postReferences = compact(map(targets, 'postId')).map((targetId) => ({
+      targetType: 'post',
+      targetId,
+    }));
+    const [usersById, campsitesById, postsById] = await Promise.all([
       userService.getAuthorsById([...map(rows, 'moderatorId'), ...contextAuthorIds]),
       campsiteService.getCampsiteSummariesById(map(targets, 'campsiteId')),
+      reportTargets.getTargetsById(database, postReferences),
     ]);
     const reasonCountsByCaseId = groupBy(reasonCounts, 'caseId');
-    return { targetsById, reasonCountsByCaseId, authors, usersById, campsitesById };
+    return { targetsById, reasonCountsByCaseId, authors, usersById, campsitesById, postsById };
   }
 
   return async function listCases({ status, cursor, limit }) {
