@@ -70,7 +70,7 @@ test.each([
   [{ isClosed: true, closedUntil: null }, 'No reopening date has been announced.'],
   [{ isOutdoor: true, amenities: ['toilet', 'store'] }, 'Power · Shower · Sink'],
   [{ amenities: [] }, 'No amenities listed'],
-  [{ isImported: true }, 'Campsite data: Korea Tourism Organization (GoCamping)'],
+  [{ isImported: true }, 'Campsite data: Korea Tourism Organization'],
 ])('for %j, shows "%s"', async (fields, expectedText) => {
   await openCampsite(fields);
 

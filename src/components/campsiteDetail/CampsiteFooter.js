@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDialPhone } from '../../hooks/useDialPhone';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { spacing } from '../../styles/tokens';
 import VacancyAlertButton from '../alerts/VacancyAlertButton';
 import Button from '../common/Button';
 import FooterBar from '../common/FooterBar';
@@ -39,5 +40,5 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
   alertButton: { flexGrow: 1, flexShrink: 1 },
   // The shorter label takes most of the free width, which makes the buttons about equal.
-  primaryButton: { flexGrow: 20 },
+  primaryButton: { flexGrow: 20, paddingHorizontal: spacing.md },
 });

@@ -5,14 +5,15 @@ import { radii, spacing } from '../../styles/tokens';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
+/** `onSelect` receives a region, or null for the whole country. */
 export default function RegionGrid({ onSelect }) {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
-      {REGIONS.map((region) => (
-        <Card key={region} onPress={() => onSelect(region)} style={styles.cell}>
+      {[null, ...REGIONS].map((region) => (
+        <Card key={String(region)} onPress={() => onSelect(region)} style={styles.cell}>
           <AppText variant="label" align="center">
-            {t(`attributes.regions.${region}`)}
+            {region ? t(`attributes.regions.${region}`) : t('home.allRegions')}
           </AppText>
         </Card>
       ))}
@@ -24,10 +25,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: {
     flexGrow: 1,
-    minWidth: '22%',
-    maxWidth: '60%',
+    minWidth: '30%',
     paddingVertical: spacing.md,
-    paddingHorizontal: 5,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.thumbnail,
   },
 });
