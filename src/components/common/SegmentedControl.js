@@ -50,7 +50,13 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.cardBackground,
   },
-  touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 60,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
