@@ -14,19 +14,30 @@ test('the map loads the tiles of the selected layer and hour', async ({ page, ap
   expect((await tileResponse).headers()['content-type']).toBe('image/png');
 });
 
-test('a camper locates themselves and opens a nearby campsite', async ({ page }) => {
-  await grantLocation(page, CLOUD_RIDGE);
-  await page.goto('/map');
-  await page.getByRole('button', { name: 'Locate me' }).click();
-  await waitForTiles(page);
+test.describe('the sheet of a nearby campsite', () => {
+  test.beforeEach(async ({ page }) => {
+    await grantLocation(page, CLOUD_RIDGE);
+    await page.goto('/map');
+    await page.getByRole('button', { name: 'Locate me' }).click();
+    await waitForTiles(page);
+    // Markers are ordered by id, and Cloud Ridge has the lowest.
+    await page
+      .getByRole('button', { name: /^Campsite · wind \d/ })
+      .first()
+      .click();
+    await expect(page.getByRole('heading', { name: 'Cloud Ridge' })).toBeVisible();
+  });
 
-  // Markers are ordered by id, and Cloud Ridge has the lowest.
-  await page
-    .getByRole('button', { name: /^Campsite · wind \d/ })
-    .first()
-    .click();
-  await expect(page.getByRole('heading', { name: 'Cloud Ridge' })).toBeVisible();
-  await page.getByRole('button', { name: 'Details' }).click();
+  test('leads to Campsite Detail', async ({ page }) => {
+    await page.getByRole('button', { name: 'Details' }).click();
 
-  await expect(page).toHaveURL(/campsites\/00000000-0000-4000-8000-000000000001/);
+    await expect(page).toHaveURL(/campsites\/00000000-0000-4000-8000-000000000001/);
+  });
+
+  test('gives way to the timeline when it is closed', async ({ page }) => {
+    await page.getByRole('button', { name: 'Close' }).click();
+
+    await expect(page.getByText('Cloud Ridge')).toBeHidden();
+    await expect(page.getByRole('slider', { name: 'Forecast hour' })).toBeVisible();
+  });
 });

@@ -9,14 +9,8 @@ import {
 } from '../../src/modules/weatherMap/tileGeometry.js';
 import { CITIES } from './cities.js';
 
-// Land and coast are lighter than on a plain dark map, so that they read through the overlay.
-const COLORS = {
-  sea: '#14171F',
-  land: '#4A4E5E',
-  coast: '#E4E7F0',
-  coastCasing: '#000000',
-  label: '#FFFFFF',
-};
+// The land is lighter than on a plain dark map, so that the coast reads through the overlay.
+const COLORS = { sea: '#171E30', land: '#60657A', coast: '#000000', label: '#FFFFFF' };
 const MIN_LABEL_ZOOM = 8;
 
 const require = createRequire(import.meta.url);
@@ -58,8 +52,7 @@ export function renderBaseTile(tile) {
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}">
       <rect width="100%" height="100%" fill="${COLORS.sea}"/>
-      <g stroke="${COLORS.coastCasing}" stroke-width="6" stroke-linejoin="round">${polygons.join('')}</g>
-      <g fill="${COLORS.land}" stroke="${COLORS.coast}" stroke-width="2" stroke-linejoin="round">
+      <g fill="${COLORS.land}" stroke="${COLORS.coast}" stroke-width="3" stroke-linejoin="round">
         ${polygons.join('')}
       </g>
       <g fill="${COLORS.label}" font-family="sans-serif" font-size="22" font-weight="bold" text-anchor="middle">

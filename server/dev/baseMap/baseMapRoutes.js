@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { mapValues } from 'lodash-es';
-import { createAsyncCache } from '../../src/modules/weatherMap/asyncCache.js';
+import { createAsyncCache } from '../../src/utils/asyncCache.js';
 import { assertTileExists } from '../../src/modules/weatherMap/tileGeometry.js';
 import { renderBaseTile } from './baseMapRendering.js';
 

@@ -8,12 +8,12 @@ const REFERENCE_LNG = 127.7;
 const LNG_DISTANCE_FACTOR = Math.cos((REFERENCE_LAT * Math.PI) / 180);
 
 // The spacing keeps one cyclone's strong wind and rain band over the country at all times.
-const CYCLONE_INTERVAL_HOURS = 53;
+const CYCLONE_INTERVAL_HOURS = 47;
 const CYCLONE_SPACING_DEGREES = 4.6;
-const CYCLONE_TRACK_LATS = [38.2, 33.4];
-const CYCLONE_RADIUS_DEGREES = 1.05;
+const CYCLONE_TRACK_LATS = [38.7, 33.2, 33.6];
+const CYCLONE_RADIUS_DEGREES = 0.95;
 const CYCLONE_INFLOW_RADIANS = 0.35;
-const PREVAILING_WIND = { windU: 1.7, windV: -0.3 };
+const PREVAILING_WIND = { windU: 2.2, windV: -0.5 };
 
 function getGaussian(distance, standardDeviation) {
   return Math.exp(-0.5 * (distance / standardDeviation) ** 2);
@@ -27,14 +27,15 @@ function getNoise(x, y) {
   );
 }
 
-/** Cyclones cross the peninsula eastward, alternating between a northern and a southern track. */
+/** Cyclones move eastward past the north or the south of the country, on each track in turn. */
 function listNearbyCyclones(epochHours) {
   const phase = epochHours / CYCLONE_INTERVAL_HOURS;
   return [-2, -1, 0, 1, 2].map((indexOffset) => {
     const index = Math.round(phase) + indexOffset;
     const lngOffset = (phase - index) * CYCLONE_SPACING_DEGREES;
+    const trackLat = CYCLONE_TRACK_LATS[Math.abs(index) % CYCLONE_TRACK_LATS.length];
     return {
-      lat: CYCLONE_TRACK_LATS[Math.abs(index) % 2] + 0.12 * lngOffset + 0.3 * Math.sin(2.4 * index),
+      lat: trackLat + 0.12 * lngOffset + 0.3 * Math.sin(2.4 * index),
       lng: REFERENCE_LNG + lngOffset,
       maxWindSpeed: 10.3 + 1.2 * Math.sin(1.3 * index),
       maxPrecipMmPerHour: 10 + 3 * Math.cos(1.9 * index),
@@ -74,8 +75,11 @@ export function getModelWeather({ lat, lng, timeMs }) {
     getCycloneWeather(cyclone, lat, lng),
   );
   const windFactor = 1 + 0.1 * getNoise(lng, lat) + 0.08 * dailyCycle;
-  const windU = (PREVAILING_WIND.windU + sumBy(components, 'windU')) * windFactor;
-  const windV = (PREVAILING_WIND.windV + sumBy(components, 'windV')) * windFactor;
+  const prevailingFactor = 1 + 0.9 * getNoise(0.25 * lng - epochHours / 50, 0.25 * lat);
+  const windU =
+    (PREVAILING_WIND.windU * prevailingFactor + sumBy(components, 'windU')) * windFactor;
+  const windV =
+    (PREVAILING_WIND.windV * prevailingFactor + sumBy(components, 'windV')) * windFactor;
   const precipMmPerHour = Math.max(0, sumBy(components, 'precipMmPerHour') - 0.4);
 
   return {

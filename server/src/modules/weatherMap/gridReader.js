@@ -1,6 +1,6 @@
 import { takeWhile } from 'lodash-es';
 import { ApiError } from '../../errors.js';
-import { createAsyncCache } from './asyncCache.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
 import * as gridQueries from './gridQueries.js';
 import { getEpochHour, parseFields } from './weatherGrid.js';
 

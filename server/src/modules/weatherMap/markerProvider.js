@@ -1,6 +1,6 @@
 import { round } from 'lodash-es';
 import { ApiError } from '../../errors.js';
-import { createAsyncCache } from './asyncCache.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
 import { encodeJson } from './encodedJson.js';
 import { MAP_LAYERS } from './mapLayers.js';
 import {

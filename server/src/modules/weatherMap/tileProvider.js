@@ -1,5 +1,5 @@
 import { createRateLimiter } from '../../database/rateLimiter.js';
-import { createAsyncCache } from './asyncCache.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
 import { assertTileExists, isTileInBounds } from './tileGeometry.js';
 import { renderEmptyTile, renderTile } from './tileRendering.js';
 import { GRID_BOUNDS } from './weatherGrid.js';

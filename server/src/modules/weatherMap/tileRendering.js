@@ -7,17 +7,18 @@ import { drawWindStreaks } from './windStreaks.js';
 
 const CHANNEL_COUNT = 4;
 const PIXEL_COUNT = TILE_SIZE * TILE_SIZE;
-const EDGE_FADE_DEGREES = 0.5;
+/** The grid extends further beyond the campsites in latitude than in longitude. */
+const EDGE_FADE_DEGREES = { lat: 0.95, lng: 0.5 };
 const PNG_COMPRESSION_LEVEL = 4;
 
 /** The overlay thins from zoom 8 to 12, where the base map's roads and names matter more. */
 function getZoomOpacity(z) {
-  return 0.66 - 0.06 * clamp(z - 8, 0, 4);
+  return 0.64 - 0.05 * clamp(z - 8, 0, 4);
 }
 
-/** Rises smoothly from 0 at `min` and `max` to 1 at EDGE_FADE_DEGREES inside them. */
-function getEdgeOpacity(degrees, min, max) {
-  const fraction = clamp(Math.min(degrees - min, max - degrees) / EDGE_FADE_DEGREES, 0, 1);
+/** Rises smoothly from 0 at `min` and `max` to 1 at `fadeDegrees` inside them. */
+function getEdgeOpacity(degrees, min, max, fadeDegrees) {
+  const fraction = clamp(Math.min(degrees - min, max - degrees) / fadeDegrees, 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 
@@ -26,7 +27,7 @@ function listPixelColumns({ z, x }) {
     const lng = getPixelLng(x * TILE_SIZE + pixelX + 0.5, z);
     return {
       kernel: createColumnKernel(lng),
-      edgeOpacity: getEdgeOpacity(lng, GRID_BOUNDS.west, GRID_BOUNDS.east),
+      edgeOpacity: getEdgeOpacity(lng, GRID_BOUNDS.west, GRID_BOUNDS.east, EDGE_FADE_DEGREES.lng),
     };
   });
 }
@@ -54,7 +55,12 @@ export function renderTile(fields, layer, tile) {
   for (let pixelY = 0; pixelY < TILE_SIZE; pixelY += 1) {
     const lat = getPixelLat(tile.y * TILE_SIZE + pixelY + 0.5, tile.z);
     const rowValues = interpolateRow(fields[fieldName], lat);
-    const rowEdgeOpacity = getEdgeOpacity(lat, GRID_BOUNDS.south, GRID_BOUNDS.north);
+    const rowEdgeOpacity = getEdgeOpacity(
+      lat,
+      GRID_BOUNDS.south,
+      GRID_BOUNDS.north,
+      EDGE_FADE_DEGREES.lat,
+    );
 
     for (let pixelX = 0; pixelX < TILE_SIZE; pixelX += 1) {
       const { kernel, edgeOpacity } = columns[pixelX];
