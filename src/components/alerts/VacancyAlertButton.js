@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGetVacancySupportQuery } from '../../services/alertsApi';
+import { spacing } from '../../styles/tokens';
 import Button from '../common/Button';
 
 export default function VacancyAlertButton({ campsite, style }) {
@@ -17,7 +19,12 @@ export default function VacancyAlertButton({ campsite, style }) {
       accessibilityHint={isUnsupported ? t('errors.vacancy_alerts_unsupported') : undefined}
       isDisabled={isUnsupported}
       onPress={() => navigation.navigate('VacancyAlertSetup', { campsiteId: campsite.id })}
-      style={style}
+      style={[styles.button, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line beside Reserve at 320 points.
+  button: { paddingHorizontal: spacing.lg },
+});

@@ -33,7 +33,7 @@ export default function VacancyAlertForm({ campsite }) {
   const { data: calendar, error, isFetching, refetch } = calendarQuery;
 
   // An old answer must not be shown as the state right now.
-  const isCalendarCurrent = Boolean(calendar) && !calendar.isStale && !error;
+  const isCalendarCurrent = isOnline && Boolean(calendar) && !calendar.isStale && !error;
   const availability = isCalendarCurrent ? calendar.availability : [];
   const isChecking = isFetching && !isCalendarCurrent;
 
