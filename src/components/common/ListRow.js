@@ -54,6 +54,6 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  labels: { flex: 1, minWidth: '35%', gap: 2 },
+  value: { flexShrink: 1, maxWidth: '45%' },
 });
