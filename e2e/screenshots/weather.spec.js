@@ -54,9 +54,9 @@ test('strong wind and heavy rain', async ({ page, t, setWeather, captureScreensh
 });
 
 test('stale and offline', async ({ page, t, api, setWeather, captureScreenshot }) => {
-  await api.get(`${VALLEY_PATH}/weather`);
+  await api.get(`${MOUNTAIN_PATH}/weather`);
   await setWeather({ isFailing: true });
-  await openForecast(page, t, VALLEY_PATH);
+  await openForecast(page, t, MOUNTAIN_PATH);
   await captureScreenshot('weather-stale');
 
   await page.context().setOffline(true);

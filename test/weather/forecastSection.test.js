@@ -72,10 +72,13 @@ describe('warnings', () => {
     expect(screen.getByText('Strong wind from Monday 09:00')).toBeOnTheScreen();
   });
 
-  test('advises when to take tarps down', async () => {
-    await openForecast({ hours: { 5: { windSpeed: 9 } } });
+  test.each([
+    [0, 'Today · Take tarps down now'],
+    [5, 'Today · Take tarps down by 15:00'],
+  ])('wind of 9 m/s in %i hours gives the advice "%s"', async (hourIndex, expectedTitle) => {
+    await openForecast({ hours: { [hourIndex]: { windSpeed: 9 } } });
 
-    expect(screen.getByText('Today · Take tarps down by 15:00')).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test('shows the heavy-rain notice for a valley campsite', async () => {

@@ -39,10 +39,10 @@ export default function OutlookRow({ day, temperatureAxis }) {
 }
 
 export const outlookColumnStyles = StyleSheet.create({
-  date: { width: 68 },
+  date: { width: '26%' },
   gust: { flex: 1 },
-  rain: { width: 32, alignItems: 'flex-end' },
-  temperature: { flex: 1.9, alignItems: 'center', marginLeft: spacing.lg },
+  rain: { width: 34, alignItems: 'flex-end' },
+  temperature: { flex: 2, alignItems: 'center', marginLeft: spacing.lg },
 });
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../styles/tokens';
 import { joinLabels } from '../../utils/labels';
-import { formatDayName, formatSeoulTime } from '../../utils/seoulTime';
+import { formatDayName, formatSeoulTime, getSeoulHour } from '../../utils/seoulTime';
 import { formatWindSpeed } from '../../utils/weatherLabels';
 import {
   getMaxValue,
@@ -18,6 +18,11 @@ const NOTICE_PROPS_BY_LEVEL = {
   tarps: { icon: 'flag', tint: colors.danger },
 };
 
+function getTitleContext(startTime, currentTime) {
+  if (Date.parse(startTime) <= currentTime) return 'now';
+  return getSeoulHour(startTime) === 0 ? 'midnight' : undefined;
+}
+
 /** What to do about the wind during `dayHours`, the hours of one date. */
 export default function WindAdviceNotice({ dayHours }) {
   const { t } = useTranslation();
@@ -27,7 +32,7 @@ export default function WindAdviceNotice({ dayHours }) {
   const { level, firstHour } = advice;
   const currentTime = new Date();
   const instruction = t(`weather.advice.${level}.title`, {
-    context: Date.parse(firstHour.time) <= currentTime ? 'now' : undefined,
+    context: getTitleContext(firstHour.time, currentTime),
     time: formatSeoulTime(firstHour.time, 'time'),
   });
   return (
