@@ -1,3 +1,4 @@
+import { attachFiles, downloadSamplePhotos } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -62,7 +63,7 @@ test('correction form', async ({ page, t, createMember, captureScreenshot }) => 
   await expect(page.getByText(t('signIn.reasons.correction'))).toBeVisible();
   await captureScreenshot('moderation-form-guest');
 
-  await createMember({ nickname: 'fact_checker', page });
+  const member = await createMember({ nickname: 'fact_checker', page });
   await page.goto(`/campsites/${CLOUD_RIDGE_ID}`);
   await page.getByRole('tab', { name: t('campsite.tabs.correction') }).click();
   await getButton(page, t('corrections.panel.open')).scrollIntoViewIfNeeded();
@@ -74,9 +75,8 @@ test('correction form', async ({ page, t, createMember, captureScreenshot }) => 
   await captureScreenshot('moderation-form-fields');
   await getButton(page.getByRole('dialog'), t('corrections.fields.amenities')).click();
   await page.getByRole('textbox').fill('There is a sink behind the store now.');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('photos.add')).click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  const [photoFile] = await downloadSamplePhotos(member.api);
+  await attachFiles(page, t, [photoFile]);
   await expect(getButton(page, t('photos.photo', { position: 1 }))).toBeVisible();
   await captureScreenshot('moderation-form');
 

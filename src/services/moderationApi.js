@@ -2,6 +2,9 @@ import { baseApi, createPagedQuery } from './baseApi';
 
 /** @import { ReportCaseReview, ReportCaseStatus } from './apiTypes' */
 
+/** Two cases fill a screen, and every decision refetches the loaded pages. */
+const CASE_PAGE_SIZE = 10;
+
 const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: ['Moderation'] }).injectEndpoints({
   endpoints: (build) => ({
     getQueueCounts: build.query({
@@ -11,7 +14,10 @@ const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: ['Moderation'] }).
     listReportCases: build.infiniteQuery({
       ...createPagedQuery(
         /** @param {ReportCaseStatus} status */
-        (status) => ({ url: '/moderation/report-cases', params: { status } }),
+        (status) => ({
+          url: '/moderation/report-cases',
+          params: { status, limit: CASE_PAGE_SIZE },
+        }),
       ),
       providesTags: ['Moderation'],
     }),

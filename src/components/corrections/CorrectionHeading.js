@@ -8,8 +8,8 @@ import { formatElapsedTime } from '../../utils/seoulTime';
 import CampsiteImage from '../campsites/CampsiteImage';
 import AppText from '../common/AppText';
 
-/** The campsite, field and age of a correction. `children` trail them. */
-export default function CorrectionHeading({ correction, children }) {
+/** The campsite, field and age of a correction. */
+export default function CorrectionHeading({ correction }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const { campsite, field, createdAt } = correction;
@@ -28,7 +28,6 @@ export default function CorrectionHeading({ correction, children }) {
           ])}
         </AppText>
       </View>
-      {children}
     </View>
   );
 }

@@ -42,8 +42,7 @@ export default function RestrictedUserCard({ user, startTime, keyPrefix, onLift,
         </AppText>
       </View>
       <Button
-        variant="outline"
-        isCompact
+        variant="text"
         label={t(`${keyPrefix}.lift`)}
         aria-label={t(`${keyPrefix}.liftUser`, { nickname })}
         isLoading={isLifting}
@@ -54,5 +53,5 @@ export default function RestrictedUserCard({ user, startTime, keyPrefix, onLift,
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { gap: 10, padding: spacing.md, paddingRight: spacing.sm },
 });
