@@ -60,3 +60,28 @@ test('each invalid photo gets its own error, and the draft is intact', async ({
   await expect(page.getByRole('heading', { name: 'Draft with bad files' })).toBeVisible();
   await expect(page.getByText('This text must survive.').last()).toBeVisible();
 });
+
+test('a comment at the end of a long discussion scrolls into view for both members', async ({
+  page,
+  secondPage,
+  createMember,
+}) => {
+  const author = await createMember({ nickname: 'thread_starter', page: secondPage });
+  await createMember({ nickname: 'late_commenter', page });
+  const post = await author.api.post('/posts', { kind: 'board', title: 'Roll call', body: 'Hi.' });
+  for (let commentNumber = 1; commentNumber <= 45; commentNumber += 1) {
+    await author.api.post(`/posts/${post.id}/comments`, { text: `Comment ${commentNumber}` });
+  }
+
+  await page.goto(`/posts/${post.id}`);
+  await page.getByRole('textbox', { name: 'Add a comment' }).fill('Sorry I am late');
+  await page.getByRole('button', { name: 'Send comment' }).click();
+  await expect(page.getByRole('button', { name: 'Reply to late_commenter' })).toBeInViewport();
+  await expect(page.getByText('Comment 45')).toBeInViewport();
+
+  await secondPage.goto('/inbox');
+  await secondPage.getByText(/Sorry I am late/).click();
+  await expect(
+    secondPage.getByRole('button', { name: 'Reply to late_commenter' }),
+  ).toBeInViewport();
+});

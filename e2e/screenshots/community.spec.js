@@ -17,6 +17,12 @@ function scrollToText(page, text) {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
+function stubResponse(page, url, json) {
+  return page.route(url, (route) =>
+    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
 test('feeds', async ({ page, context, t, captureScreenshot }) => {
   await page.goto('/community');
   await expect(page.getByText('How I pitch for a windy ridge')).toBeVisible();
@@ -55,12 +61,7 @@ test('loading', async ({ page, api, t, captureScreenshot }) => {
 });
 
 test('empty and failed feeds', async ({ page, t, captureScreenshot }) => {
-  await page.route(/:4000\/posts\?/, (route) =>
-    route.fulfill({
-      json: { items: [], nextCursor: null },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  await stubResponse(page, /:4000\/posts\?/, { items: [], nextCursor: null });
   await page.goto('/community');
   await expect(page.getByText(t('community.empty.board.title'))).toBeVisible();
   await captureScreenshot('community-empty');
@@ -81,6 +82,9 @@ test('post as a guest', async ({ page, api, t, captureScreenshot }) => {
   await page.reload();
   await expect(page.getByText(t('errors.post_not_found'))).toBeVisible();
   await captureScreenshot('community-post-removed');
+  await page.goto('/my/posts');
+  await expect(page.getByText(t('signIn.reasons.post'))).toBeVisible();
+  await captureScreenshot('community-my-posts-guest');
 });
 
 test('post as a member', async ({ page, api, t, createMember, captureScreenshot }) => {
@@ -96,7 +100,7 @@ test('post as a member', async ({ page, api, t, createMember, captureScreenshot 
   await captureScreenshot('community-post-menu');
 });
 
-test('recipe', async ({ page, api, t, captureScreenshot }) => {
+test('recipe', async ({ page, context, api, t, captureScreenshot }) => {
   await page.goto(`/posts/${(await findPost(api, 'kimchi stew', 'recipe')).id}`);
   await expect(page.getByText('One-pot kimchi stew')).toBeVisible();
   await captureScreenshot('community-recipe');
@@ -107,6 +111,13 @@ test('recipe', async ({ page, api, t, captureScreenshot }) => {
   await scrollToText(page, 'Lay the tofu on top and simmer for 5 minutes more.');
   await expect(page.getByText(t('community.recipe.instructions'))).toBeVisible();
   await captureScreenshot('community-recipe-instructions');
+
+  await context.setOffline(true);
+  await pressButton(page, t('common.back'));
+  await page.getByRole('tab', { name: t('common.tabs.Community') }).click();
+  await showRecipes(page, t);
+  await expect(page.getByText(t('community.recentlyOpened'))).toBeVisible();
+  await captureScreenshot('community-recipes-stored');
 });
 
 test("a campsite's posts", async ({ page, api, t, captureScreenshot }) => {
@@ -187,4 +198,14 @@ test('own post with long names', async ({ page, api, t, createMember, captureScr
   await pressButton(page, t('common.delete'));
   await captureScreenshot('community-post-delete');
   await author.api.delete(`/posts/${post.id}`);
+});
+
+test('hidden own post', async ({ page, api, t, createMember, captureScreenshot }) => {
+  await createMember({ nickname: 'ridgewalker', page });
+  const post = await api.get(`/posts/${(await findPost(api, 'five cheap')).id}`);
+  await stubResponse(page, `http://localhost:4000/posts/${post.id}`, { ...post, hidden: true });
+
+  await page.goto(`/posts/${post.id}`);
+  await expect(page.getByText(t('community.post.hiddenMessage'))).toBeVisible();
+  await captureScreenshot('community-post-hidden');
 });

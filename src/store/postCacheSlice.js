@@ -1,11 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import xor from 'lodash/xor';
 import { postsApi } from '../services/postsApi';
+import { reportsApi } from '../services/reportsApi';
 import { sessionEnded } from './sessionSlice';
 
 const MAX_POST_COUNT = 30;
 
 const { deletePost, getPost } = postsApi.endpoints;
+const { blockUser } = reportsApi.endpoints;
 
 function findEntry(entries, postId) {
   return entries.find((entry) => entry.post.id === postId);
@@ -44,6 +46,9 @@ export const postCacheSlice = createSlice({
       })
       .addMatcher(getPost.matchRejected, (entries, { payload, meta }) =>
         payload?.code === 'post_not_found' ? omitEntry(entries, meta.arg.originalArgs) : entries,
+      )
+      .addMatcher(blockUser.matchFulfilled, (entries, { meta }) =>
+        entries.filter((entry) => entry.post.author?.id !== meta.arg.originalArgs),
       )
       .addMatcher(deletePost.matchFulfilled, (entries, { meta }) =>
         omitEntry(entries, meta.arg.originalArgs),

@@ -136,6 +136,20 @@ describe('a post', () => {
 
     expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });
+
+  test('is not listed offline after its author is blocked', async () => {
+    const post = createTestPost({ author: createTestAuthor('tent_deals') });
+    mockServer.onPut(`/me/blocks/${post.author.id}`).reply(204);
+    mockServer.onGet('/posts').networkError();
+    await openPost(post);
+    await pressControl('More options');
+    await pressControl('Block tent_deals');
+    await pressControl('Block');
+
+    await restartApp({ path: 'community' });
+
+    expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
+  });
 });
 
 describe('comments', () => {

@@ -26,7 +26,8 @@ async function createMembers(services, samples) {
   return userIdsByNickname;
 }
 
-function uploadIllustrations({ photoService }, userId, names = []) {
+/** Returns the photo ids of `illustrations/<name>.svg`, uploaded as `userId`. */
+export function uploadIllustrations({ photoService }, userId, names = []) {
   return Promise.all(
     names.map(async (name) => {
       const path = join(import.meta.dirname, 'illustrations', `${name}.svg`);

@@ -11,21 +11,28 @@ function applyFilters(builder, filters) {
   if (maxCookMinutes) builder.where('cookMinutes', '<=', maxCookMinutes);
   if (query) builder.whereRaw('search_vector @@ ?::tsquery', [createTsquery(query)]);
   if (viewerId) {
+    // This subquery runs once, whereas `not exists` would rescan blocks for each candidate.
     builder.whereRaw(
-      'not exists (select from blocks where blocker_id = ? and blocked_id = posts.user_id)',
+      '(user_id in (select blocked_id from blocks where blocker_id = ?)) is not true',
       [viewerId],
     );
   }
 }
 
-/** Returns summaries with their `sequenceNumber`, newest first, after the sort key `after`. */
-export function listLatestPosts(database, filters, { after, limit }) {
-  const posts = selectPostSummaries(database, filters.viewerId)
+function applyLatestPage(builder, filters, { after, limit }) {
+  builder.modify(applyFilters, filters).limit(limit);
+  if (after) builder.whereRaw('sequence_number < ?', after);
+}
+
+function selectNewestFirst(database, viewerId) {
+  return selectPostSummaries(database, viewerId)
     .select('sequenceNumber')
-    .modify(applyFilters, filters)
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit);
-  return after ? posts.whereRaw('sequence_number < ?', after) : posts;
+    .orderBy('sequenceNumber', 'desc');
+}
+
+/** Returns summaries with their `sequenceNumber`. `page` is `{ after, limit }`; `after` is a sort key. */
+export function listLatestPosts(database, filters, page) {
+  return selectNewestFirst(database, filters.viewerId).modify(applyLatestPage, filters, page);
 }
 
 /**
@@ -33,19 +40,21 @@ export function listLatestPosts(database, filters, { after, limit }) {
  * of a rare prefix and would scan the whole table in order. So the ordered scan is bounded, and a
  * query that it cannot satisfy is rare enough for the GIN index.
  */
-export async function searchLatestPosts(database, filters, { after, limit }) {
+export async function searchLatestPosts(database, filters, page) {
   const scanStart =
-    after?.[0] ?? database('posts').where('kind', filters.kind).max('sequenceNumber');
-  const recentPosts = await listLatestPosts(database, filters, { after, limit }).whereRaw(
+    page.after?.[0] ?? database('posts').where('kind', filters.kind).max('sequenceNumber');
+  const recentPosts = await listLatestPosts(database, filters, page).whereRaw(
     `sequence_number >= ? - ${SEARCH_SCAN_ROW_COUNT}`,
     [scanStart],
   );
-  if (recentPosts.length === limit) return recentPosts;
+  if (recentPosts.length === page.limit) return recentPosts;
 
-  // No index provides the order of an expression, which rules out the ordered scan.
-  return listLatestPosts(database, filters, { after, limit })
-    .clearOrder()
+  const postIds = database('posts')
+    .select('id')
+    .modify(applyLatestPage, filters, page)
+    // No index provides the order of an expression, which rules out the ordered scan.
     .orderByRaw('sequence_number + 0 desc');
+  return selectNewestFirst(database, filters.viewerId).whereIn('id', postIds);
 }
 
 /** The net number of likes that each post has gained since `:rankedAt`. */
