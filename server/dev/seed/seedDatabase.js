@@ -9,8 +9,9 @@ export async function seedDatabase(services) {
   if (!existingCampsite) {
     const campsites = await seedCampsites(services);
     await seedChatMessages(services, campsites);
-    await seedPosts(services, campsites);
+    // The board lists posts in insertion order, and the reported ones belong at its end.
     await seedReviewQueues(services, campsites);
+    await seedPosts(services, campsites);
   }
   await services.weatherMapService.refreshGrid();
 }
