@@ -42,6 +42,7 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    '@react-native-vector-icons/ionicons',
     [
       'expo-font',
       {

@@ -20,7 +20,7 @@ module.exports = [
         'error',
         {
           patterns: [{ regex: '/(dev|test)/', message: 'The app must not import dev/ or test/.' }],
-          paths: ['lodash', 'date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+          paths: ['lodash', 'date-fns', 'date-fns/locale'].map((name) => ({
             name,
             message: 'Import a submodule: Metro bundles the whole package otherwise.',
           })),

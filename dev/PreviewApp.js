@@ -2,7 +2,7 @@ import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import App from '../App';
 import { fonts } from '../src/styles/tokens';
@@ -27,7 +27,7 @@ const adapters = {
 export default function PreviewApp() {
   // A phone build embeds these fonts through app.config.js.
   const [areFontsLoaded] = useFonts({
-    ...Ionicons.font,
+    Ionicons,
     [fonts.medium.fontFamily]: Montserrat_500Medium,
     [fonts.semiBold.fontFamily]: Montserrat_600SemiBold,
     [fonts.bold.fontFamily]: Montserrat_700Bold,

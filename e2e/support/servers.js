@@ -4,13 +4,20 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect } from '@playwright/test';
 import getPort from 'get-port';
 import sirv from 'sirv';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dist/preview');
-const STARTUP_TIMEOUT_MS = 90_000;
+
+function waitUntilListening(serverProcess, url) {
+  return new Promise((resolve, reject) => {
+    serverProcess.once('exit', (code) => reject(new Error(`The dev server exited with ${code}`)));
+    serverProcess.stdout.on('data', (output) => {
+      if (output.includes(url)) resolve();
+    });
+  });
+}
 
 /** Starts the dev server on a temporary database. CAMPSITE_FILE names a catalogue to import too. */
 export async function startDevServer() {
@@ -25,14 +32,11 @@ export async function startDevServer() {
     DATABASE_URL: await createTemporaryDatabase(),
     PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'pitchlight-photos-')),
   };
-  const processOptions = { cwd: SERVER_DIRECTORY, env, stdio: ['ignore', 'ignore', 'inherit'] };
+  const processOptions = { cwd: SERVER_DIRECTORY, env, stdio: ['ignore', 'pipe', 'inherit'] };
   const serverProcess = spawn(process.execPath, ['dev/main.js'], processOptions);
   const serverExit = once(serverProcess, 'exit');
 
-  await expect(() => fetch(`${url}/health`)).toPass({
-    timeout: STARTUP_TIMEOUT_MS,
-    intervals: [250],
-  });
+  await waitUntilListening(serverProcess, url);
   if (process.env.CAMPSITE_FILE) {
     execFileSync(
       process.execPath,

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { colors } from '../../styles/tokens';
 
 /** Hidden from screen readers: the control around an icon carries the label. */
