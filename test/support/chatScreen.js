@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import escapeRegExp from 'lodash/escapeRegExp';
 import range from 'lodash/range';
 import { createTestCampsite, createTestMember } from './factories';
 import { fakeChatServer } from './fakeChatServer';
@@ -35,7 +36,7 @@ export async function sendText(text) {
 }
 
 export async function chooseMessageAction(text, actionLabel) {
-  fireEvent(screen.getAllByText(text)[0], 'longPress');
+  fireEvent(screen.getByLabelText(new RegExp(`: ${escapeRegExp(text)}$`)), 'longPress');
   await pressControl(actionLabel);
 }
 

@@ -4,12 +4,12 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { noop, range } from 'lodash-es';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { connectDatabase } from '../../src/database/connection.js';
 import { createTestCampsite } from '../support/campsiteFactories.js';
 import { joinChatRoom, openChatSocket } from '../support/chatClient.js';
 import { createTestMessage } from '../support/chatFactories.js';
 import { setUpTestServer, startTestServer, testServer } from '../support/testServer.js';
 import { createTestMember } from '../support/userFactories.js';
-import { connectDatabase } from '../../src/database/connection.js';
 
 setUpTestServer();
 

@@ -10,7 +10,7 @@ import ScalePressable from '../common/ScalePressable';
 import MessageQuote, { getQuoteText } from './MessageQuote';
 
 /** The gutters, and beside a bubble either the avatar and the time or the delivery status. */
-const RESERVED_WIDTH = 128;
+const RESERVED_WIDTH = 120;
 const TAIL_RADIUS = 6;
 
 export default function MessageBubble({ row, onSelect, onPressQuote }) {

@@ -30,7 +30,7 @@ function MessageRow({ row, isHighlighted, onSelect, onPressQuote }) {
       <View
         style={[styles.row, isFirstOfGroup && styles.groupStart, isHighlighted && styles.highlight]}
       >
-        <View style={styles.avatarColumn}>
+        <View style={!isOwn && styles.avatarColumn}>
           {hasAuthorLabel && <Avatar author={message.author} size={AVATAR_SIZE} />}
         </View>
         <View style={layout.fill}>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { publishEvent } from '../../database/events.js';
 import { createRateLimiter } from '../../database/rateLimiter.js';
 import { ApiError } from '../../errors.js';
+import { createPageLoader } from './messagePages.js';
 import * as messageQueries from './messageQueries.js';
 import { toChatMessage, toModerationTarget } from './messageResources.js';
 import { normalizeMessageText } from './messageRules.js';
@@ -12,11 +13,6 @@ export const CHAT_EVENT_CHANNEL = 'chat_event';
 
 const MESSAGE_RATE_LIMIT = { name: 'chat_messages', limit: 20, windowSeconds: 30 };
 const MODERATION_CONTEXT_COUNT = 3;
-
-const PAGINATION_BY_DIRECTION = {
-  backward: { listRows: messageQueries.listMessagesBackward, cursorField: 'sequence' },
-  forward: { listRows: messageQueries.listMessagesForward, cursorField: 'revision' },
-};
 
 async function getMessage(database, messageId) {
   const row = await messageQueries.findMessage(database, messageId);
@@ -42,6 +38,7 @@ async function changeMessage(transaction, { id, campsiteId }, changes, frameType
 
 export function createChatService({ database, clock, campsiteService, blockService }) {
   const rateLimiter = createRateLimiter(database, MESSAGE_RATE_LIMIT);
+  const loadPage = createPageLoader(database);
 
   async function findSentMessage(idempotencyKey) {
     const messageId = await messageQueries.findMessageId(database, idempotencyKey);
@@ -105,17 +102,8 @@ export function createChatService({ database, clock, campsiteService, blockServi
       // Only a room without messages can belong to an unknown campsite.
       if (revision === 0) await campsiteService.getCampsite(campsiteId);
 
-      const { listRows, cursorField } = PAGINATION_BY_DIRECTION[direction];
       const excludedUserIds = viewerId ? await blockService.listBlockedUserIds(viewerId) : [];
-      const rows = await listRows(database, {
-        campsiteId,
-        excludedUserIds,
-        cursor,
-        limit: limit + 1,
-      });
-      const items = rows.slice(0, limit).map(toChatMessage);
-      const nextCursor = rows.length > limit ? String(items.at(-1)[cursorField]) : null;
-      return { items, nextCursor, revision };
+      return loadPage({ campsiteId, revision, excludedUserIds, direction, cursor, limit });
     },
 
     async deleteMessage(userId, messageId) {
