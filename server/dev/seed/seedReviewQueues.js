@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { createServices } from '../../src/createServices.js';
 import { addDuration } from '../../src/utils/seoulTime.js';
 import { createFakeClock } from '../fakes/fakeClock.js';
 import { findOrCreateMember } from './members.js';
+import { uploadIllustrations } from './seedPosts.js';
 
 const REPORTER_NICKNAMES = ['ridgewalker', 'moss_and_mug', '주말캠퍼'];
 
@@ -14,7 +13,7 @@ const CORRECTIONS = [
     campsiteName: 'Starfield Plateau',
     field: 'amenities',
     text: 'A shower block opened next to the car park this spring. Hot water until 22:00.',
-    illustrationName: 'showerBlock.svg',
+    illustrations: ['shower-block'],
   },
   {
     ageHours: 7,
@@ -83,20 +82,14 @@ async function seedReports(services, campsiteId, setAge) {
   await reportTarget(services, messageTarget, ['spam', 'spam', 'other']);
 }
 
-async function uploadIllustration({ photoService }, userId, illustrationName) {
-  const svgFile = await readFile(new URL(`illustrations/${illustrationName}`, import.meta.url));
-  const photo = await photoService.createPhoto(userId, await sharp(svgFile).jpeg().toBuffer());
-  return photo.id;
-}
-
 async function seedCorrections(services, campsites, setAge) {
-  for (const { ageHours, nickname, campsiteName, illustrationName, ...input } of CORRECTIONS) {
+  for (const { ageHours, nickname, campsiteName, illustrations, ...input } of CORRECTIONS) {
     setAge(ageHours);
     const userId = await getMemberId(services, nickname);
     await services.correctionService.createCorrection(userId, {
       ...input,
       campsiteId: campsites.find((campsite) => campsite.name === campsiteName).id,
-      photoIds: illustrationName && [await uploadIllustration(services, userId, illustrationName)],
+      photoIds: await uploadIllustrations(services, userId, illustrations),
     });
   }
 }
