@@ -52,6 +52,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
         data={urls}
         initialIndex={initialIndex}
         gap={24}
+        maxScale={4}
         tapOnEdgeToItem={false}
         renderItem={renderPhoto}
         onIndexChange={setActiveIndex}

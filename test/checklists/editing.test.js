@@ -6,6 +6,7 @@ import {
   storeGuestChecklists,
 } from '../support/checklistFixtures';
 import { fakeAdapters } from '../support/fakeAdapters';
+import { setOnline } from '../support/fakeDevice';
 import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 async function openChecklist(fields) {
@@ -130,6 +131,14 @@ describe('checklists', () => {
       fileName: '가평-5-22.txt',
       text: '가평 5/22\n\nShelter\n[x] Tent\n\nKitchen\n[ ] Gas × 3\n',
     });
+  });
+
+  test('says that changes are saved on the phone while offline', async () => {
+    await openChecklist();
+
+    await setOnline(false);
+
+    expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeOnTheScreen();
   });
 
   test('says that a linked checklist does not exist', async () => {

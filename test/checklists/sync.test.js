@@ -13,7 +13,6 @@ import {
 } from '../support/checklistFixtures';
 import { createTestMember } from '../support/factories';
 import { fakeAdapters } from '../support/fakeAdapters';
-import { setOnline } from '../support/fakeDevice';
 import { createProblemReply, mockServer } from '../support/mockServer';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
@@ -270,14 +269,6 @@ describe('the screens', () => {
 
     expect(screen.getByRole('checkbox', { name: 'Tent' })).toBeChecked();
     expect(screen.getByText('We kept your changes as a copy')).toBeOnTheScreen();
-  });
-
-  test('say that changes are saved on the phone while offline', async () => {
-    await renderApp({ path: `checklists/${lakeChecklist.id}`, member });
-
-    await setOnline(false);
-
-    expect(screen.getByText('Offline. Changes are saved on this phone.')).toBeOnTheScreen();
   });
 
   test('offer Retry after a failed upload', async () => {

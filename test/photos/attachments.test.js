@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { mockFeeds } from '../support/communityFixtures';
 import { createTestMember } from '../support/factories';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { setAppState } from '../support/fakeDevice';
@@ -10,16 +11,16 @@ import {
   setPhotoPermission,
   setPickedPhotos,
 } from '../support/fakePhotoLibrary';
-import { createPage, createProblemReply, listRequests, mockServer } from '../support/mockServer';
+import { createProblemReply, listRequests, mockServer } from '../support/mockServer';
 import { advanceTime, enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 let uploadedPhotos;
 
 beforeEach(async () => {
   uploadedPhotos = mockPhotoUploads();
-  mockServer.onGet('/posts').reply(200, createPage([]));
+  mockFeeds([]);
   await renderApp({ path: 'community', member: createTestMember() });
-  await pressControl('Write');
+  await pressControl('Write a post');
 });
 
 function addPhotos(photos) {
@@ -33,7 +34,7 @@ function stallUploads() {
 
 async function reopenDraft() {
   await restartApp({ path: 'community' });
-  await pressControl('Write');
+  await pressControl('Write a post');
 }
 
 /** Submits the form and returns the `photoIds` of the request. */
@@ -82,12 +83,12 @@ describe('uploading', () => {
     expect(screen.getByLabelText('Photo 2, uploading, 0%')).toBeOnTheScreen();
   });
 
-  test('retries a failed upload', async () => {
+  test.each(['Retry photo 1', 'Upload again'])('%s retries a failed upload', async (buttonName) => {
     mockServer.onPost('/photos').networkError();
     await addPhotos([{}]);
     uploadedPhotos = mockPhotoUploads();
 
-    await pressControl('Retry photo 1');
+    await pressControl(buttonName);
 
     expect(await submitPhotoIds()).toEqual([uploadedPhotos[0].id]);
   });

@@ -9,7 +9,7 @@ import { colors } from '../../styles/tokens';
 import Notice from '../common/Notice';
 
 /** The sync conflicts that concern `checklistId` or, without it, any checklist. */
-export default function ChecklistConflictNotices({ checklistId }) {
+export default function ChecklistConflictNotices({ checklistId, style }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const ownerId = useSelector(selectChecklistOwnerId);
@@ -26,6 +26,7 @@ export default function ChecklistConflictNotices({ checklistId }) {
         role="alert"
         icon="copy-outline"
         tint={colors.info}
+        style={style}
         title={t(`checklists.conflict.${outcome}.title`)}
         message={t(`checklists.conflict.${outcome}.message`, { title: conflict.title })}
         action={{

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useChecklistItemActions } from '../../hooks/useChecklistItemActions';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import EmptyState from '../common/EmptyState';
 import ChecklistConflictNotices from './ChecklistConflictNotices';
 import ChecklistItemComposer from './ChecklistItemComposer';
@@ -22,6 +23,7 @@ export default function ChecklistEditor({ checklist }) {
 
   return (
     <>
+      <ChecklistConflictNotices checklistId={checklist.id} style={styles.notice} />
       <View style={layout.fill}>
         {items.length === 0 ? (
           <EmptyState
@@ -35,9 +37,7 @@ export default function ChecklistEditor({ checklist }) {
             itemActions={itemActions}
             addedItemId={addedItemId}
             onEditItem={setEditedItemId}
-          >
-            <ChecklistConflictNotices checklistId={checklist.id} />
-          </ChecklistItemList>
+          />
         )}
       </View>
       <ChecklistItemComposer checklist={checklist} onAdded={setAddedItemId} />
@@ -53,3 +53,7 @@ export default function ChecklistEditor({ checklist }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

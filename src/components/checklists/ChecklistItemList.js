@@ -16,14 +16,8 @@ import ChecklistSyncError from './ChecklistSyncError';
 const DRAG_ACTIVATION_OFFSETS = [-4, 4];
 const CELL_ANIMATIONS = { opacity: 1 };
 
-/** Scrolls once to the item with `addedItemId`. `children` precede the progress card. */
-export default function ChecklistItemList({
-  items,
-  itemActions,
-  addedItemId,
-  onEditItem,
-  children,
-}) {
+/** Scrolls once to the item with `addedItemId`. */
+export default function ChecklistItemList({ items, itemActions, addedItemId, onEditItem }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const scrolledItemIdRef = useRef(null);
@@ -74,12 +68,8 @@ export default function ChecklistItemList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={layout.gutter}
-      ListHeaderComponentStyle={layout.stack}
       ListHeaderComponent={
-        <>
-          {children}
-          <ChecklistProgressCard items={items} onUncheckItems={itemActions.uncheckItems} />
-        </>
+        <ChecklistProgressCard items={items} onUncheckItems={itemActions.uncheckItems} />
       }
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={

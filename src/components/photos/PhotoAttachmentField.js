@@ -76,6 +76,10 @@ export default function PhotoAttachmentField({ photoAttachments }) {
           tint={colors.danger}
           title={t('photos.uploadFailed', { count: failedAttachments.length })}
           message={getErrorMessage({ code: failedAttachments[0].errorCode })}
+          action={{
+            label: t('photos.uploadAgain'),
+            onPress: () => failedAttachments.forEach(photoAttachments.retryUpload),
+          }}
         />
       )}
       {rejections.map((rejection) => (
