@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createCountryRegion, createRegion, getZoom } from '../utils/mapRegions';
 
 // The typical heights of what covers the map.
-const TOOLBAR_HEIGHT = 64;
-const TIMELINE_HEIGHT = 186;
+const TOOLBAR_HEIGHT = 54;
+const TIMELINE_HEIGHT = 222;
 const SHEET_HEIGHT = 450;
-const MIN_MARKER_CLEARANCE = 52;
+const MIN_MARKER_CLEARANCE = 56;
 const ANIMATION_DURATION_MS = 400;
 
 /**

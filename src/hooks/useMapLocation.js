@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { isInServiceArea } from '../utils/mapRegions';
 import { useUserLocation } from './useUserLocation';
 
-const NEARBY_ZOOM = 10.3;
+const NEARBY_ZOOM = 11.2;
 const PROVINCE_ZOOM = 8.3;
 
 /** Returns 'denied', 'unavailable', 'abroad', or null when there is nothing to explain. */

@@ -75,14 +75,6 @@ export default function MapScreen() {
         />
         {!mapItems.selection && (
           <>
-            {forecast && (
-              <CalmWeatherToggle
-                isOn={isCalmWeatherOnly}
-                onChange={(isOn) => setFilters({ ...filters, isCalmWeatherOnly: isOn })}
-                epochHour={epochHour}
-                matchCount={mapMarkers.matchCount}
-              />
-            )}
             <OfflineBanner
               savedAt={forecast?.fetchedAt}
               style={[mapStyles.floatingPanel, styles.offlineBanner]}
@@ -93,7 +85,17 @@ export default function MapScreen() {
               onClearFilters={() => setFilters(EMPTY_FILTERS)}
             />
             <View style={[mapStyles.touchTransparent, layout.fill]} />
-            <CameraButtons camera={camera} location={location} />
+            <View style={[mapStyles.touchTransparent, styles.buttonRow]}>
+              {forecast && (
+                <CalmWeatherToggle
+                  isOn={isCalmWeatherOnly}
+                  onChange={(isOn) => setFilters({ ...filters, isCalmWeatherOnly: isOn })}
+                  epochHour={epochHour}
+                  matchCount={mapMarkers.matchCount}
+                />
+              )}
+              <CameraButtons camera={camera} location={location} />
+            </View>
             {location.problem && (
               <MapLocationNotice problem={location.problem} onDismiss={location.dismissProblem} />
             )}
@@ -121,5 +123,6 @@ export default function MapScreen() {
 const styles = StyleSheet.create({
   statusBarShade: { pointerEvents: 'none' },
   controls: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   offlineBanner: { marginHorizontal: 0, marginBottom: 0 },
 });

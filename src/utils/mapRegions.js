@@ -6,8 +6,8 @@ export const MAX_ZOOM = 17;
 
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-/** The mainland and Jeju. */
-const COUNTRY_BOUNDS = { south: 33.15, north: 38.45, west: 125.9, east: 129.7 };
+/** From Jeju to Sokcho. The northern tip may lie under the toolbar. */
+const COUNTRY_BOUNDS = { south: 33.15, north: 38.2, west: 125.9, east: 129.7 };
 /** Includes the outlying islands. */
 const SERVICE_BOUNDS = { south: 33, north: 38.7, west: 124.5, east: 131.9 };
 

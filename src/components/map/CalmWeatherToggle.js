@@ -51,8 +51,8 @@ export default function CalmWeatherToggle({ isOn, onChange, epochHour, matchCoun
 
 const styles = StyleSheet.create({
   touchTarget: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
+    flexShrink: 1,
+
     marginVertical: -spacing.xs,
     paddingVertical: spacing.xs,
   },

@@ -31,5 +31,5 @@ export default function CameraButtons({ camera, location }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { alignSelf: 'flex-end', gap: spacing.sm },
+  buttons: { marginLeft: 'auto', gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { applyOpacity, colors, radii } from '../../styles/tokens';
+import { colors, radii } from '../../styles/tokens';
 
 export const mapStyles = StyleSheet.create({
   /** A panel over the map. */
@@ -7,7 +7,7 @@ export const mapStyles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: applyOpacity(colors.surface, 0.96),
+    backgroundColor: colors.surface,
   },
   /** A container that lets touches between its children reach the map. */
   touchTransparent: { pointerEvents: 'box-none' },
