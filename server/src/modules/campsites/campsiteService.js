@@ -1,11 +1,11 @@
 import { compact, isUndefined, omitBy, union } from 'lodash-es';
 import { ApiError } from '../../errors.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
 import { getSeoulDate } from '../../utils/seoulTime.js';
 import { importGoCampingRecords } from './campsiteImport.js';
 import * as campsiteQueries from './campsiteQueries.js';
 import { toCampsite, toCampsiteSearchResult, toCampsiteSummary } from './campsiteResources.js';
 import { searchCampsiteRows } from './campsiteSearch.js';
-import { createSearchIndex } from './searchIndex.js';
 import { createSearchColumns } from './searchText.js';
 
 function assertFound(row, campsiteId) {
@@ -13,8 +13,14 @@ function assertFound(row, campsiteId) {
 }
 
 export function createCampsiteService({ database, clock }) {
-  const getSearchRows = createSearchIndex(database);
+  const searchRowCache = createAsyncCache({ max: 1 });
   const getCurrentDate = () => getSeoulDate(clock.getCurrentTime());
+
+  /** Searches read an in-memory copy. The version check makes any process's write visible at once. */
+  async function getSearchRows() {
+    const version = await campsiteQueries.getCatalogueVersion(database);
+    return searchRowCache.getValue(version, () => campsiteQueries.listSearchRows(database));
+  }
 
   return {
     /** Throws `campsite_not_found`. */
