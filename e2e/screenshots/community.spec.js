@@ -200,6 +200,16 @@ test('own post with long names', async ({ page, api, t, createMember, captureScr
   await author.api.delete(`/posts/${post.id}`);
 });
 
+test('post by a blocked author', async ({ page, api, t, createMember, captureScreenshot }) => {
+  const member = await createMember({ nickname: 'board_blocker', page });
+  const post = await findPost(api, 'five cheap');
+  await member.api.put(`/me/blocks/${post.author.id}`);
+
+  await page.goto(`/posts/${post.id}`);
+  await expect(page.getByText(t('community.post.blockedTitle'))).toBeVisible();
+  await captureScreenshot('community-post-blocked');
+});
+
 test('hidden own post', async ({ page, api, t, createMember, captureScreenshot }) => {
   await createMember({ nickname: 'ridgewalker', page });
   const post = await api.get(`/posts/${(await findPost(api, 'five cheap')).id}`);

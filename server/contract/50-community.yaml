@@ -306,10 +306,11 @@ components:
       allOf:
         - $ref: '#/components/schemas/PostSummary'
         - type: object
-          required: [body, ingredients]
+          required: [body, ingredients, isAuthorBlocked]
           properties:
             body: { type: string }
             ingredients: { type: array, nullable: true, items: { type: string } }
+            isAuthorBlocked: { type: boolean, description: The member has blocked the author. }
 
     CommentInput:
       type: object

@@ -5,16 +5,14 @@ import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import PostDetail from '../components/community/PostDetail';
 import PostDetailSkeleton from '../components/community/PostDetailSkeleton';
-import { useBlockedUserIds } from '../hooks/useBlockedUserIds';
 import { usePost } from '../hooks/usePost';
 
 export default function PostDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { postId, commentId } = route.params;
   const { post, savedAt, error, refetch } = usePost(postId);
-  const isAuthorBlocked = useBlockedUserIds().has(post?.author?.id);
 
-  if (post && !isAuthorBlocked) {
+  if (post && !post.isAuthorBlocked) {
     return (
       <PostDetail
         key={postId}
@@ -30,7 +28,7 @@ export default function PostDetailScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('common.tabs.Community')} />
-      {isAuthorBlocked && (
+      {post?.isAuthorBlocked && (
         <EmptyState
           scene="valley"
           icon="ban-outline"

@@ -37,6 +37,7 @@ export const postCacheSlice = createSlice({
     builder
       .addCase(sessionEnded, () => [])
       .addMatcher(getPost.matchFulfilled, (entries, { payload: post, meta }) => {
+        if (post.isAuthorBlocked) return omitEntry(entries, post.id);
         const oldEntry = findEntry(entries, post.id);
         // An edit can move the ingredients to other indexes.
         const isSameVersion = oldEntry && oldEntry.post.editedAt === post.editedAt;

@@ -98,6 +98,12 @@ describe('a post', () => {
     expect(await screen.findByText('Only you can see this post.')).toBeOnTheScreen();
   });
 
+  test('is replaced by a notice when its author is blocked', async () => {
+    await openPost(createTestPost({ isAuthorBlocked: true }));
+
+    expect(await screen.findByText('You blocked this author')).toBeOnTheScreen();
+  });
+
   test('offers a reader neither Edit nor Delete', async () => {
     await openPost(createTestPost());
 
@@ -142,6 +148,7 @@ describe('a post', () => {
     mockServer.onPut(`/me/blocks/${post.author.id}`).reply(204);
     mockServer.onGet('/posts').networkError();
     await openPost(post);
+    mockPost({ ...post, isAuthorBlocked: true });
     await pressControl('More options');
     await pressControl('Block tent_deals');
     await pressControl('Block');

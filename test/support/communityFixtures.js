@@ -23,6 +23,7 @@ export function createTestPost({ body = 'Low end into the wind.', ...fields } = 
     likeCount: 0,
     commentCount: 0,
     isLiked: false,
+    isAuthorBlocked: false,
     hidden: false,
     createdAt: '2027-05-13T23:00:00.000Z',
     editedAt: null,

@@ -259,3 +259,12 @@ test('returns a null author once the account is deleted', async () => {
 
   expect(response.body.author).toBeNull();
 });
+
+test('sets isAuthorBlocked for a member who blocked the author', async () => {
+  const [member, post] = [await createTestMember(), await createTestPost()];
+  await testServer.blockService.blockUser(member.id, post.author.id);
+
+  const response = await requestAs(member).get(`/posts/${post.id}`);
+
+  expect(response.body.isAuthorBlocked).toBe(true);
+});

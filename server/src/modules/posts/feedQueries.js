@@ -1,5 +1,5 @@
 import { isUndefined, omitBy } from 'lodash-es';
-import { selectPostSummaries } from './postQueries.js';
+import { IS_AUTHOR_BLOCKED, selectPostSummaries } from './postQueries.js';
 import { createTsquery } from './postSearch.js';
 
 const SEARCH_SCAN_ROW_COUNT = 1000;
@@ -10,13 +10,7 @@ function applyFilters(builder, filters) {
   builder.where(isOwn ? { userId: viewerId } : { hidden: false });
   if (maxCookMinutes) builder.where('cookMinutes', '<=', maxCookMinutes);
   if (query) builder.whereRaw('search_vector @@ ?::tsquery', [createTsquery(query)]);
-  if (viewerId) {
-    // This subquery runs once, whereas `not exists` would rescan blocks for each candidate.
-    builder.whereRaw(
-      '(user_id in (select blocked_id from blocks where blocker_id = ?)) is not true',
-      [viewerId],
-    );
-  }
+  if (viewerId) builder.whereRaw(`not ${IS_AUTHOR_BLOCKED}`, [viewerId]);
 }
 
 function applyLatestPage(builder, filters, { after, limit }) {

@@ -13,6 +13,13 @@ const SUMMARY_COLUMNS = `
   (select count(*) > 0 from post_likes
     where post_id = posts.id and user_id = ? and removed_at is null) as is_liked`;
 
+/**
+ * The parameter is the viewer's id. This subquery runs once, whereas `exists` would rescan blocks
+ * for each candidate post.
+ */
+export const IS_AUTHOR_BLOCKED =
+  '(user_id in (select blocked_id from blocks where blocker_id = ?)) is true';
+
 function toRow(database, content) {
   const searchVector = database.raw('array_to_tsvector(?::text[])', [createSearchLexemes(content)]);
   return { ...content, searchVector };
@@ -27,9 +34,10 @@ function filterReadablePost(builder, postId, viewerId = null) {
   builder.where({ id: postId }).whereRaw('(not hidden or user_id = ?)', [viewerId]);
 }
 
-export function findReadablePost(database, postId, viewerId) {
+export function findReadablePost(database, postId, viewerId = null) {
   return selectPostSummaries(database, viewerId)
     .modify(filterReadablePost, postId, viewerId)
+    .select(database.raw(`${IS_AUTHOR_BLOCKED} as is_author_blocked`, [viewerId]))
     .first('body', 'ingredients');
 }
 
