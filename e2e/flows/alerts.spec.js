@@ -3,9 +3,9 @@ import {
   fillAlertLimit,
   getDate,
   getSeoulTime,
-  MIRROR_LAKE_ID,
   setFreeCount,
 } from '../support/alerts';
+import { MIRROR_LAKE_ID } from '../support/campsites';
 import { expect, test } from '../support/fixtures';
 
 async function listPushes(api, userToken) {

@@ -1,3 +1,4 @@
+import { CLOUD_RIDGE_ID } from '../support/campsites';
 import { expect, test } from '../support/fixtures';
 import { dragSlider, grantLocation, waitForTiles } from '../support/map';
 
@@ -31,7 +32,7 @@ test.describe('the sheet of a nearby campsite', () => {
   test('leads to Campsite Detail', async ({ page }) => {
     await page.getByRole('button', { name: 'Details' }).click();
 
-    await expect(page).toHaveURL(/campsites\/00000000-0000-4000-8000-000000000001/);
+    await expect(page).toHaveURL(new RegExp(`/campsites/${CLOUD_RIDGE_ID}`));
   });
 
   test('gives way to the timeline when it is closed', async ({ page }) => {

@@ -1,7 +1,8 @@
+import { CLOUD_RIDGE_ID } from '../support/campsites';
 import { expect } from '../support/fixtures';
 import { test } from '../support/weather';
 
-const CAMPSITE_PATH = '/campsites/00000000-0000-4000-8000-000000000001';
+const CAMPSITE_PATH = `/campsites/${CLOUD_RIDGE_ID}`;
 
 test('acceptance check 8: a gust of 15 m/s shows the strong-wind warning on the forecast row', async ({
   page,

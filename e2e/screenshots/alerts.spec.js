@@ -1,15 +1,17 @@
 import {
-  CLOUD_RIDGE_ID,
   createVacancyAlert,
   fillAlertLimit,
   getDate,
   getSeoulTime,
-  MIRROR_LAKE_ID,
   setFreeCount,
   setPushPermission,
+} from '../support/alerts';
+import {
+  CLOUD_RIDGE_ID,
+  MIRROR_LAKE_ID,
   STARFIELD_PLATEAU_ID,
   SUNSET_PINES_ID,
-} from '../support/alerts';
+} from '../support/campsites';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 

@@ -1,10 +1,11 @@
+import { CLOUD_RIDGE_ID } from '../support/campsites';
 import { expect } from '../support/fixtures';
 import { dragSlider, grantLocation, waitForTiles } from '../support/map';
 import { failRequests, stallRequests } from '../support/network';
 import { test as baseTest } from '../support/weather';
 
 const GAPYEONG = { lat: 37.76, lng: 127.45 };
-const CLOUD_RIDGE_PATH = '/campsites/00000000-0000-4000-8000-000000000001';
+const CLOUD_RIDGE_PATH = `/campsites/${CLOUD_RIDGE_ID}`;
 const WEATHER_ERROR = { status: 503, code: 'weather_unavailable' };
 
 const test = baseTest.extend({

@@ -1,9 +1,10 @@
+import { CLOUD_RIDGE_ID, COLDWATER_VALLEY_ID } from '../support/campsites';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { test } from '../support/weather';
 
-const MOUNTAIN_PATH = '/campsites/00000000-0000-4000-8000-000000000001';
-const VALLEY_PATH = '/campsites/00000000-0000-4000-8000-000000000005';
+const MOUNTAIN_PATH = `/campsites/${CLOUD_RIDGE_ID}`;
+const VALLEY_PATH = `/campsites/${COLDWATER_VALLEY_ID}`;
 
 /** Scrolls `locator` to just below the floating header. */
 function scrollToTop(locator) {
