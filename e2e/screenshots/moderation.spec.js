@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { attachFiles, downloadSamplePhotos } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
@@ -17,6 +18,11 @@ const LIST_SCREENS = [
   ['suspended', '/moderation/suspensions', /^\/moderation\/suspensions/],
   ['log', '/moderation/log', /^\/moderation\/actions/],
 ];
+const FORM_SCREENS = [
+  ['form', FORM_PATH, new RegExp(`^/campsites/${CLOUD_RIDGE_ID}$`)],
+  ['review', `/moderation/corrections/${randomUUID()}`, /^\/moderation\/corrections/],
+  ['editor', EDITOR_PATH, /booking-feeds/],
+];
 
 function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
@@ -26,6 +32,12 @@ function scrollToHeading(page, name) {
   return page
     .getByRole('heading', { name, exact: true })
     .evaluate((heading) => heading.scrollIntoView());
+}
+
+async function openErrorState(page, t, screenPath, apiPath) {
+  await failRequests(page, apiPath);
+  await page.goto(screenPath);
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
 }
 
 test('report sheet and blocking', async ({ page, t, createMember, captureScreenshot }) => {
@@ -217,9 +229,7 @@ test('report queue', async ({ page, t, createMember, captureScreenshot }) => {
 for (const [name, screenPath, apiPath] of LIST_SCREENS) {
   test(`${name} without data`, async ({ page, t, createMember, captureScreenshot }) => {
     await createMember({ ...MODERATOR, page });
-    await failRequests(page, apiPath);
-    await page.goto(screenPath);
-    await expect(getButton(page, t('common.retry'))).toBeVisible();
+    await openErrorState(page, t, screenPath, apiPath);
     await captureScreenshot(`moderation-${name}-error`);
 
     let heldRoute;
@@ -235,13 +245,15 @@ for (const [name, screenPath, apiPath] of LIST_SCREENS) {
   });
 }
 
-test('campsite editor without data', async ({ page, t, createMember, captureScreenshot }) => {
-  await createMember({ ...MODERATOR, page });
-  await failRequests(page, /booking-feeds/);
-  await page.goto(EDITOR_PATH);
-  await expect(getButton(page, t('common.retry'))).toBeVisible();
-  await captureScreenshot('moderation-editor-error');
-  await stallRequests(page, /booking-feeds/);
-  await getButton(page, t('common.retry')).click();
-  await captureScreenshot('moderation-editor-loading');
-});
+for (const [name, screenPath, apiPath] of FORM_SCREENS) {
+  test(`${name} without data`, async ({ page, t, createMember, captureScreenshot }) => {
+    await createMember({ ...MODERATOR, page });
+    await openErrorState(page, t, screenPath, apiPath);
+    await captureScreenshot(`moderation-${name}-error`);
+
+    await stallRequests(page, apiPath);
+    await getButton(page, t('common.retry')).click();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreenshot(`moderation-${name}-loading`);
+  });
+}

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 /**
  * Asks before the screen closes while `hasChanges`. Render a ConfirmDialog with `dialogProps`,
@@ -15,7 +14,6 @@ export function useDiscardConfirmation(hasChanges) {
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isSkippedRef.current) return navigation.dispatch(action);
-    Keyboard.dismiss();
     setPendingAction(action);
   });
 

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
 import { baseApi } from '../services/baseApi';
 import { alertsSlice } from './alertsSlice';
+import { blockedUserIdsSlice } from './blockedUserIdsSlice';
 import { bookmarksSlice } from './bookmarksSlice';
 import { campsiteCacheSlice } from './campsiteCacheSlice';
 import { chatRoomsSlice } from './chatRoomsSlice';
@@ -21,6 +22,7 @@ import { startSignOutEffects } from './signOutEffects';
 
 const persistedSlices = [
   alertsSlice,
+  blockedUserIdsSlice,
   bookmarksSlice,
   campsiteCacheSlice,
   chatSlice,

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { addMessage, chooseMessageAction, member, renderChat } from '../support/chatScreen';
+import {
+  addMessage,
+  CHAT_PATH,
+  chooseMessageAction,
+  listMessageTexts,
+  member,
+  otherMember,
+  renderChat,
+} from '../support/chatScreen';
+import { setOnline } from '../support/fakeDevice';
 import { createPage, listRequests, mockServer } from '../support/mockServer';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 async function chooseAction(actionLabel) {
   addMessage('Selling my pitch');
@@ -46,6 +55,22 @@ test('the block dialog shows a failed request', async () => {
   await pressControl('Block');
 
   expect(screen.getByText(/We can’t reach Pitchlight/)).toBeOnTheScreen();
+});
+
+test('a message saved before its author was blocked is hidden after an offline launch', async () => {
+  addMessage('Selling my pitch');
+  addMessage('No, thanks', { author: member });
+  await renderChat();
+  const blockedUser = { ...otherMember, blockedAt: '2027-05-14T00:00:00.000Z' };
+  mockServer.onGet('/me/blocks').reply(200, createPage([blockedUser]));
+  await restartApp({ path: 'my/blocked-users' });
+  mockServer.reset();
+  mockServer.onAny().networkError();
+  await setOnline(false);
+
+  await restartApp({ path: CHAT_PATH });
+
+  expect(listMessageTexts()).toEqual(['No, thanks']);
 });
 
 describe('Blocked users', () => {

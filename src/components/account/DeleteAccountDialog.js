@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useDeleteAccountMutation } from '../../services/accountApi';
-import { endSession, selectToken } from '../../store/sessionSlice';
+import { endSession } from '../../store/sessionSlice';
 import ConfirmDialog from '../common/ConfirmDialog';
 
 export default function DeleteAccountDialog({ isOpen, deleteContent, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const store = useStore();
   const showSnackbar = useSnackbar();
   const [deleteAccount, { error, isLoading, reset }] = useDeleteAccountMutation();
 
@@ -21,13 +20,11 @@ export default function DeleteAccountDialog({ isOpen, deleteContent, onClose }) 
 
   async function handleConfirm() {
     const result = await deleteAccount({ deleteContent });
-    if (!result.error) {
-      dispatch(endSession('accountDeleted'));
-      navigation.goBack();
-      showSnackbar(t('account.deletion.done'));
-    }
-    // A 401 also ends the session, and the dialog would cover the sign-in prompt.
-    if (!selectToken(store.getState())) closeDialog();
+    if (result.error) return;
+    closeDialog();
+    dispatch(endSession('accountDeleted'));
+    navigation.goBack();
+    showSnackbar(t('account.deletion.done'));
   }
 
   return (

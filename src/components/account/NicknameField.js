@@ -16,6 +16,7 @@ export default function NicknameField(fieldProps) {
       characterLimit={MAX_NICKNAME_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
+      enterKeyHint="done"
       {...fieldProps}
     />
   );

@@ -17,7 +17,7 @@ export default function NicknameForm({ nickname, onSaved }) {
 
   return (
     <>
-      <NicknameField control={control} returnKeyType="done" onSubmitEditing={submitForm} />
+      <NicknameField control={control} onSubmitEditing={submitForm} />
       <ErrorNotice error={formError} />
       <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
     </>

@@ -47,7 +47,7 @@ export default function ProfileCard({ member }) {
             </View>
           </View>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('account.profile.editNickname')}
             color={colors.accentBright}
             onPress={() => setIsEditing(true)}

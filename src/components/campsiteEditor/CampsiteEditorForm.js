@@ -10,7 +10,6 @@ import { EMPTY_CAMPSITE } from '../../utils/campsiteFormValues';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
 import ErrorNotice from '../common/ErrorNotice';
-import FooterBar from '../common/FooterBar';
 import FormScrollView from '../common/FormScrollView';
 import Notice from '../common/Notice';
 import OfflineBanner from '../common/OfflineBanner';
@@ -49,10 +48,22 @@ export default function CampsiteEditorForm({ campsite, bookingFeeds = [] }) {
     else navigation.replace('CampsiteDetail', { campsiteId });
   }
 
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t(campsite ? 'moderation.editor.save' : 'moderation.editor.create')}
+        isDisabled={!hasChanges}
+        isLoading={isSaving}
+        onPress={campsiteForm.createSubmitHandler(handleValidForm)}
+      />
+    </>
+  );
+
   return (
     <>
       <OfflineBanner />
-      <FormScrollView>
+      <FormScrollView footer={footer}>
         {campsite && (
           <Notice icon="shield-checkmark-outline" message={t('moderation.editor.importNote')} />
         )}
@@ -67,15 +78,6 @@ export default function CampsiteEditorForm({ campsite, bookingFeeds = [] }) {
         <SectionHeader title={t('moderation.editor.sections.bookingFeeds')} />
         <BookingFeedsEditor bookingFeeds={editedFeeds ?? bookingFeeds} onChange={setEditedFeeds} />
       </FormScrollView>
-      <FooterBar>
-        <ErrorNotice error={error} />
-        <Button
-          label={t(campsite ? 'moderation.editor.save' : 'moderation.editor.create')}
-          isDisabled={!hasChanges}
-          isLoading={isSaving}
-          onPress={campsiteForm.createSubmitHandler(handleValidForm)}
-        />
-      </FooterBar>
       <ConfirmDialog {...discardConfirmation.dialogProps} />
     </>
   );

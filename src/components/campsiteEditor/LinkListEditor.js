@@ -32,8 +32,6 @@ export default function LinkListEditor({
 
   /** Replaces the selected link with `replacements`, which is empty to remove it. */
   function replaceLink(replacements) {
-    // The sheet's buttons stay on screen during its closing animation.
-    if (!selection.isOpen) return;
     const index = selection.index ?? links.length;
     onChange([...links.slice(0, index), ...replacements, ...links.slice(index + 1)]);
     closeSheet();

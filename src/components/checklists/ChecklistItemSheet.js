@@ -36,7 +36,7 @@ export default function ChecklistItemSheet({ isOpen, onClose, item, items, itemA
   }, [isOpen, reset]);
 
   function saveItem(changes) {
-    if (isOpen && !isMatch(item, changes)) itemActions.updateItem(item, changes);
+    if (!isMatch(item, changes)) itemActions.updateItem(item, changes);
     onClose();
   }
 

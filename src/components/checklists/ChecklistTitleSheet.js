@@ -33,8 +33,6 @@ export default function ChecklistTitleSheet({
   }, [isOpen, reset]);
 
   function submitTitle({ title }) {
-    // The button can be pressed again while the sheet closes.
-    if (!isOpen) return;
     onClose();
     onSubmit(title);
   }

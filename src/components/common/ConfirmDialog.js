@@ -1,12 +1,17 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { colors, radii, spacing } from '../../styles/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 
-/** Asks before an action. `isLoading` and `error` describe the request that `onConfirm` starts. */
+/**
+ * Asks before an action. `isLoading` and `error` describe the request that `onConfirm` starts.
+ * It is drawn above the navigator, so it is cancelled when another screen opens.
+ */
 export default function ConfirmDialog({
   isOpen,
   title,
@@ -20,6 +25,12 @@ export default function ConfirmDialog({
   error,
 }) {
   const { t } = useTranslation();
+  useScreenBlur(isOpen, onCancel);
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Portal>
       <Dialog visible={isOpen} dismissable={!isLoading} onDismiss={onCancel} style={styles.dialog}>

@@ -10,6 +10,7 @@ export default function ErrorNotice({ error, onRetry, style }) {
   return (
     <Notice
       role="alert"
+      aria-live="polite"
       icon="alert-circle"
       tint={colors.danger}
       message={getErrorMessage(error)}

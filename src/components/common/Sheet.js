@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { layout } from '../../styles/layout';
 import { colors, radii, spacing } from '../../styles/tokens';
 import AppText from './AppText';
@@ -24,7 +25,19 @@ function Backdrop(props) {
   );
 }
 
-/** A modal bottom sheet as tall as its content. Taller content scrolls, and `footer` stays in view. */
+/** `aria-modal` hides only a view's siblings from VoiceOver, and here the navigator is one of them. */
+function ModalContainer({ children }) {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A modal bottom sheet as tall as its content. Taller content scrolls, and `footer` stays in view.
+ * It is drawn above the navigator, so it closes when a push, a link or a 401 opens another screen.
+ */
 export default function Sheet({ isOpen, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -32,7 +45,10 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.lg;
+  // A second tap during the closing animation would repeat the action.
+  const closingStyle = !isOpen && styles.closing;
   useBackButton(isOpen, onClose);
+  useScreenBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -57,6 +73,7 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.md}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={sheetStyles.background}
       handleIndicatorStyle={sheetStyles.handle}
@@ -65,10 +82,9 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[layout.scrollContent, { paddingBottom }]}
+          style={[layout.scrollContent, { paddingBottom }, closingStyle]}
         >
           <View style={layout.row}>
             <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
@@ -82,7 +98,7 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
       {/* The sheet measures only the scrolling content, so the footer overlaps its padding. */}
       {footer && (
         <View
-          style={{ marginTop: -footerHeight }}
+          style={[{ marginTop: -footerHeight }, closingStyle]}
           onLayout={(event) => setFooterHeight(Math.round(event.nativeEvent.layout.height))}
         >
           <FooterBar>{footer}</FooterBar>
@@ -91,6 +107,11 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
     </BottomSheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
+});
 
 export const sheetStyles = StyleSheet.create({
   background: {

@@ -30,6 +30,8 @@ export default function TextField({
         value={value}
         error={Boolean(errorMessage)}
         multiline={multiline}
+        // The field grows with its text, so that the form keeps the caret above the keyboard.
+        scrollEnabled={!multiline}
         render={(props) => <BaseTextInput {...props} />}
         outlineStyle={styles.outline}
         contentStyle={multiline && styles.multilineContent}

@@ -3,7 +3,6 @@ import { CORRECTION_FIELD_ICONS, CORRECTION_FIELDS } from '../../config/correcti
 import { MAX_CORRECTION_LENGTH, useCorrectionForm } from '../../hooks/useCorrectionForm';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
-import FooterBar from '../common/FooterBar';
 import FormScrollView from '../common/FormScrollView';
 import FormTextField from '../common/FormTextField';
 import OfflineBanner from '../common/OfflineBanner';
@@ -23,10 +22,24 @@ export default function CorrectionForm({ campsite, initialField, onSent, onDisca
     onDiscarded();
   }
 
+  const footer = (
+    <>
+      <ErrorNotice error={form.error} />
+      <Button
+        label={t(
+          photoAttachments.isUploading ? 'corrections.form.uploading' : 'corrections.form.send',
+        )}
+        isDisabled={photoAttachments.hasFailedUpload}
+        isLoading={form.isSending || photoAttachments.isUploading}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
   return (
     <>
       <OfflineBanner message={t('corrections.form.offline')} />
-      <FormScrollView>
+      <FormScrollView footer={footer}>
         {form.isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
         <FormSelectField
           control={control}
@@ -50,17 +63,6 @@ export default function CorrectionForm({ campsite, initialField, onSent, onDisca
         />
         <PhotoAttachmentField photoAttachments={photoAttachments} />
       </FormScrollView>
-      <FooterBar>
-        <ErrorNotice error={form.error} />
-        <Button
-          label={t(
-            photoAttachments.isUploading ? 'corrections.form.uploading' : 'corrections.form.send',
-          )}
-          isDisabled={photoAttachments.hasFailedUpload}
-          isLoading={form.isSending || photoAttachments.isUploading}
-          onPress={form.submitForm}
-        />
-      </FooterBar>
     </>
   );
 }

@@ -8,7 +8,6 @@ import { layout } from '../../styles/layout';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
 import ErrorNotice from '../common/ErrorNotice';
-import FooterBar from '../common/FooterBar';
 
 /** Sends the review. It asks first when the review leaves the campsite unchanged. */
 export default function CorrectionReviewFooter({
@@ -44,7 +43,7 @@ export default function CorrectionReviewFooter({
   }
 
   return (
-    <FooterBar>
+    <>
       <ErrorNotice error={isPending ? error : { code: 'already_reviewed' }} />
       <View style={layout.row}>
         <Button
@@ -72,6 +71,6 @@ export default function CorrectionReviewFooter({
         onConfirm={() => sendReview(confirmation.status)}
         onCancel={closeConfirmation}
       />
-    </FooterBar>
+    </>
   );
 }

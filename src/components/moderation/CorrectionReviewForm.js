@@ -35,10 +35,20 @@ export default function CorrectionReviewForm({ correction }) {
     navigation.goBack();
   }
 
+  const footer = (
+    <CorrectionReviewFooter
+      correction={correction}
+      campsiteForm={campsiteForm}
+      reviewNote={reviewNote.trim()}
+      isDisabled={isNoteTooLong}
+      onReviewed={handleReviewed}
+    />
+  );
+
   return (
     <>
       <OfflineBanner />
-      <FormScrollView>
+      <FormScrollView footer={footer}>
         <SuggestionCard correction={correction} />
         <SectionHeader
           title={t('moderation.corrections.newValue')}
@@ -73,13 +83,6 @@ export default function CorrectionReviewForm({ correction }) {
           multiline
         />
       </FormScrollView>
-      <CorrectionReviewFooter
-        correction={correction}
-        campsiteForm={campsiteForm}
-        reviewNote={reviewNote.trim()}
-        isDisabled={isNoteTooLong}
-        onReviewed={handleReviewed}
-      />
       <ConfirmDialog {...discardConfirmation.dialogProps} />
     </>
   );
