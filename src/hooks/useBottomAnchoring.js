@@ -1,7 +1,12 @@
 import { useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStableCallback } from './useStableCallback';
 
 const BOTTOM_THRESHOLD = 48;
+
+function isNearBottom({ contentOffset, contentSize, layoutMeasurement }) {
+  return contentSize.height - layoutMeasurement.height - contentOffset.y <= BOTTOM_THRESHOLD;
+}
 
 /**
  * Returns FlashList props that keep the list at its bottom while `shouldFollow`, when rows are added
@@ -12,17 +17,22 @@ export function useBottomAnchoring(listRef, shouldFollow, setIsAtBottom) {
   const lastOffsetRef = useRef(0);
   const isDraggingRef = useRef(false);
 
-  function keepAtBottom(isAnimated) {
+  const scrollToEndIfFollowing = useStableCallback((isAnimated) => {
     if (!shouldFollow || isDraggingRef.current) return;
     listRef.current?.getNativeScrollRef().scrollToEnd({ animated: isAnimated });
+  });
+
+  /** Android runs a frame's scroll commands before it applies that frame's new sizes. */
+  function keepAtBottom(isAnimated) {
+    requestAnimationFrame(() => scrollToEndIfFollowing(isAnimated));
   }
 
-  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const bottomDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // A new row also increases bottomDistance, so only an upward scroll leaves the bottom.
-    if (bottomDistance <= BOTTOM_THRESHOLD) setIsAtBottom(true);
-    else if (contentOffset.y < lastOffsetRef.current) setIsAtBottom(false);
-    lastOffsetRef.current = contentOffset.y;
+  function handleScroll({ nativeEvent }) {
+    const offset = nativeEvent.contentOffset.y;
+    // A new row also increases the distance to the bottom, so only an upward scroll leaves it.
+    if (isNearBottom(nativeEvent)) setIsAtBottom(true);
+    else if (offset < lastOffsetRef.current) setIsAtBottom(false);
+    lastOffsetRef.current = offset;
   }
 
   /** A list that is too short to scroll sends no scroll event. */
@@ -32,14 +42,20 @@ export function useBottomAnchoring(listRef, shouldFollow, setIsAtBottom) {
       setIsAtBottom(true);
   }
 
-  function setIsDragging(isDragging) {
-    isDraggingRef.current = isDragging;
+  function handleDragStart() {
+    isDraggingRef.current = true;
+  }
+
+  /** Rows that were added during the drag can be below the viewport. */
+  function handleDragEnd({ nativeEvent }) {
+    isDraggingRef.current = false;
+    setIsAtBottom(isNearBottom(nativeEvent));
   }
 
   return {
     onScroll: handleScroll,
-    onScrollBeginDrag: () => setIsDragging(true),
-    onScrollEndDrag: () => setIsDragging(false),
+    onScrollBeginDrag: handleDragStart,
+    onScrollEndDrag: handleDragEnd,
     onContentSizeChange: () => keepAtBottom(!isMotionReduced),
     onLayout: () => keepAtBottom(false),
     onLoad: handleLoad,

@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
-import { createId } from '../utils/ids';
-import { createDraftContent } from '../utils/postDrafts';
+import { createDraftContent, createSubmission } from '../utils/postDrafts';
 import { useDraft } from './useDraft';
 
 /** A new post that is started from a campsite tags it, also when it continues a stored draft. */
@@ -10,7 +9,7 @@ function applyPresetCampsite(draft, { id, campsite }) {
 }
 
 /**
- * Stores `{ values, attachments, idempotencyKey }` for `post` while they differ from its content.
+ * Stores `{ values, attachments, submission? }` for `post` while they differ from its content.
  * `post` is a Post, or `{ kind, topic?, campsite? }` for a new one.
  */
 export function usePostDraft(post) {
@@ -18,9 +17,7 @@ export function usePostDraft(post) {
   const [originalContent] = useState(() => createDraftContent(post));
   const [storedDraft] = useState(getDraft);
   const [initialDraft] = useState(() =>
-    storedDraft
-      ? applyPresetCampsite(storedDraft, post)
-      : { ...originalContent, idempotencyKey: createId() },
+    storedDraft ? applyPresetCampsite(storedDraft, post) : originalContent,
   );
   const draftRef = useRef(initialDraft);
 
@@ -30,12 +27,25 @@ export function usePostDraft(post) {
       if (isEqual(draft, draftRef.current)) return;
       draftRef.current = draft;
 
-      const { idempotencyKey, ...content } = draft;
+      const { submission, ...content } = draft;
       if (isEqual(content, originalContent)) clearDraft();
       else saveDraft(draft);
     },
     [originalContent, clearDraft, saveDraft],
   );
 
-  return { initialDraft, isRestored: Boolean(storedDraft), updateDraft, clearDraft };
+  /** Returns the idempotency key for `postInput`, which the draft keeps for a retry. */
+  function recordSubmission(postInput) {
+    const submission = createSubmission(postInput, draftRef.current.submission);
+    updateDraft({ submission });
+    return submission.idempotencyKey;
+  }
+
+  return {
+    initialDraft,
+    isRestored: Boolean(storedDraft),
+    updateDraft,
+    recordSubmission,
+    clearDraft,
+  };
 }

@@ -16,7 +16,8 @@ export function usePostForm(post, onSaved) {
   const showSnackbar = useSnackbar();
   const [createPost, creation] = useCreatePostMutation();
   const [updatePost, update] = useUpdatePostMutation();
-  const { initialDraft, isRestored, updateDraft, clearDraft } = usePostDraft(post);
+  const { initialDraft, isRestored, updateDraft, recordSubmission, clearDraft } =
+    usePostDraft(post);
   const { control, handleSubmit, setFocus, subscribe } = useForm({
     defaultValues: initialDraft.values,
     resolver: yupResolver(POST_SCHEMAS[post.kind]),
@@ -47,7 +48,7 @@ export function usePostForm(post, onSaved) {
     const data = createPostInput(post.kind, values, photoIds);
     const result = await (post.id
       ? updatePost({ postId: post.id, data })
-      : createPost({ data, idempotencyKey: initialDraft.idempotencyKey }));
+      : createPost({ data, idempotencyKey: recordSubmission(data) }));
     if (result.error) return;
     clearDraft();
     onSaved(result.data);

@@ -14,6 +14,16 @@ function isRetryableClose({ code }) {
   return code < 4400 || code >= 4500;
 }
 
+/** Android ignores `close()` during the handshake, so the abandoned socket would stay in the room. */
+function createSocketClass() {
+  return class extends WebSocket {
+    close(code, reason) {
+      this.addEventListener('open', () => super.close(code, reason));
+      super.close(code, reason);
+    }
+  };
+}
+
 /**
  * Opens a room's socket, which reconnects with backoff until `closeSocket` is called.
  * @param {object} options
@@ -28,6 +38,7 @@ export function openChatSocket({ serverUrl = API_URL, campsiteId, token, onFrame
     `${serverUrl.replace(/^http/, 'ws')}/ws/chat?campsiteId=${encodeURIComponent(campsiteId)}`,
     token ? [CHAT_PROTOCOL, `bearer.${token}`] : [CHAT_PROTOCOL],
     {
+      WebSocket: createSocketClass(),
       // The random start spreads the reconnections that follow a server restart.
       minReconnectionDelay: random(500, 1500),
       reconnectionDelayGrowFactor: 2,

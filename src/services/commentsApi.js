@@ -22,7 +22,12 @@ function updateCachedComments(postId, countChange, mutatePages) {
 }
 
 function addCachedComment(comment) {
-  return updateCachedComments(comment.postId, 1, (pages) => pages[0].items.push(comment));
+  return (dispatch, getState) => {
+    const { data } = commentsApi.endpoints.listComments.select(comment.postId)(getState());
+    // After a lost response, a refetch can list and count the comment before its retry.
+    if (data?.pages.some((page) => page.items.some(({ id }) => id === comment.id))) return;
+    dispatch(updateCachedComments(comment.postId, 1, (pages) => pages[0].items.push(comment)));
+  };
 }
 
 function eraseCachedComment({ postId, commentId }) {

@@ -6,6 +6,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../config/community';
 import { i18n } from '../locales/i18n';
+import { createId } from './ids';
 import { createPhotoAttachment } from './photoAttachments';
 import { createTextSchema } from './textValidation';
 
@@ -66,4 +67,18 @@ export function createPostInput(kind, values, photoIds) {
 
   const ingredients = values.ingredients.map((row) => row.label).filter(Boolean);
   return { ...sharedFields, ingredients, servings, cookMinutes };
+}
+
+/**
+ * Returns `{ idempotencyKey, title, body, photoIds }`. A reused key replaces the post of a request
+ * whose response was lost, so input that shares no content with `previousSubmission` gets a new key.
+ */
+export function createSubmission({ title, body, photoIds }, previousSubmission) {
+  const isRetry =
+    previousSubmission !== undefined &&
+    (title === previousSubmission.title ||
+      body === previousSubmission.body ||
+      photoIds.some((photoId) => previousSubmission.photoIds.includes(photoId)));
+  const idempotencyKey = isRetry ? previousSubmission.idempotencyKey : createId();
+  return { idempotencyKey, title, body, photoIds };
 }

@@ -279,6 +279,16 @@ describe('connection', () => {
     expect(fakeChatServer.listOpenSockets()).toEqual([]);
   });
 
+  test('closes a socket whose handshake ends after the member has left', async () => {
+    fakeChatServer.handshakeDelayMs = 5000;
+    await renderChat();
+    await pressControl('Back');
+
+    await advanceTime(5000);
+
+    expect(fakeChatServer.listOpenSockets()).toEqual([]);
+  });
+
   test('signs out when the server revokes the token', async () => {
     await renderChat();
 

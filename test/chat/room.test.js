@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import MessageBubble from '../../src/components/chat/MessageBubble';
 import {
   addMessage,
@@ -112,6 +112,17 @@ describe('reading', () => {
     await waitFor(() => expect(listMessageTexts()[0]).toBe('Message 0'));
   });
 
+  test('says why the original of a pressed quote did not load', async () => {
+    const [original] = addMessages(120);
+    addMessage('Late answer', { replyToId: original.id });
+    await renderChat();
+    fakeChatServer.createHistoryReply = () => createProblemReply(500, 'internal_error');
+
+    fireEvent.press(screen.getByText('Message 0'));
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
   test('announces a new message to the screen reader', async () => {
     await renderChat();
 
@@ -164,6 +175,51 @@ describe('unread messages', () => {
     await receiveMessage('Second');
 
     expect(screen.getByRole('button', { name: '2 new messages' })).toBeOnTheScreen();
+  });
+});
+
+describe('following the latest message', () => {
+  const { scrollToEnd } = ScrollView.prototype;
+
+  function resizeContent() {
+    scrollToEnd.mockClear();
+    fireEvent(screen.getByTestId('message-list'), 'contentSizeChange');
+  }
+
+  test('scrolls to the end in the frame after the content grows', async () => {
+    addMessages(40);
+    await renderChat();
+
+    resizeContent();
+    expect(scrollToEnd).not.toHaveBeenCalled();
+
+    await advanceTime(20);
+    expect(scrollToEnd).toHaveBeenCalled();
+  });
+
+  test('resumes after a press on a quote whose original has no row', async () => {
+    const [original] = addMessages(3);
+    addMessage('Late answer', { replyToId: original.id });
+    fakeChatServer.deleteMessage(original);
+    await renderChat();
+    fireEvent.press(screen.getByText('Message 0'));
+    await advanceTime(2000);
+
+    resizeContent();
+    await advanceTime(20);
+
+    expect(scrollToEnd).toHaveBeenCalled();
+  });
+
+  test('offers the latest messages when one arrived during a drag', async () => {
+    addMessages(40);
+    await renderChat();
+    await scrollToOffset(2000, 'scrollBeginDrag');
+    await receiveMessage('Live');
+
+    await scrollToOffset(2000, 'scrollEndDrag');
+
+    expect(screen.getByRole('button', { name: /latest message/i })).toBeOnTheScreen();
   });
 });
 

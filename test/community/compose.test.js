@@ -19,6 +19,10 @@ function listPostRequests() {
   return listRequests('post', '/posts');
 }
 
+function listIdempotencyKeys() {
+  return listPostRequests().map(({ headers }) => headers['Idempotency-Key']);
+}
+
 async function enterPost() {
   await enterText('Title', 'Pegs for gravel');
   await enterText('Your post', 'Use forged steel.');
@@ -173,11 +177,44 @@ describe('the draft', () => {
     await pressControl('Write a post');
     await pressControl('Post');
 
-    const [firstKey, secondKey] = listPostRequests().map(
-      ({ headers }) => headers['Idempotency-Key'],
-    );
+    const [firstKey, secondKey] = listIdempotencyKeys();
     expect(firstKey).toEqual(expect.any(String));
     expect(secondKey).toBe(firstKey);
+  });
+
+  test('keeps its idempotency key when the title is corrected before a retry', async () => {
+    mockServer.onPost('/posts').timeout();
+    await startPost();
+    await pressControl('Post');
+
+    await enterText('Title', 'Pegs for loose gravel');
+    await pressControl('Post');
+
+    const [firstKey] = listIdempotencyKeys();
+    expect(listIdempotencyKeys()).toEqual([firstKey, firstKey]);
+  });
+
+  test('gets a new idempotency key when it is rewritten as another post', async () => {
+    mockServer.onPost('/posts').timeout();
+    await startPost();
+    await pressControl('Post');
+
+    await enterText('Title', 'First frost');
+    await enterText('Your post', 'The tarp froze stiff.');
+    await pressControl('Post');
+
+    expect(new Set(listIdempotencyKeys()).size).toBe(2);
+  });
+
+  test('opens when the board cannot be loaded', async () => {
+    await startPost();
+    mockServer.onGet('/posts').networkError();
+    await restartApp({ path: 'community' });
+    await screen.findByText('That didn’t load');
+
+    await pressControl('Write');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pegs for gravel');
   });
 
   test('is cleared by publishing', async () => {

@@ -242,6 +242,18 @@ describe('comments', () => {
     expect(retry.headers['Idempotency-Key']).toBe(firstRequest.headers['Idempotency-Key']);
   });
 
+  test('does not count a retried comment that is already listed', async () => {
+    const post = createTestPost({ commentCount: 1 });
+    const comment = createTestComment({ postId: post.id, text: 'Great tip' });
+    mockServer.onPost(`/posts/${post.id}/comments`).reply(201, comment);
+    await openPost(post, [comment]);
+    await screen.findByText('Great tip');
+
+    await sendComment('Great tip');
+
+    expect(screen.getByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+  });
+
   test('keeps an unsent comment after a restart', async () => {
     const post = createTestPost();
     await openPost(post);

@@ -46,8 +46,8 @@ export function listMessageTexts() {
   return list.props.data.map((row) => row.message.text);
 }
 
-export async function scrollToOffset(y) {
-  fireEvent.scroll(screen.getByTestId('message-list'), {
+export async function scrollToOffset(y, eventName = 'scroll') {
+  fireEvent(screen.getByTestId('message-list'), eventName, {
     nativeEvent: {
       contentOffset: { x: 0, y },
       contentSize: { width: 390, height: listMessageTexts().length * 100 },

@@ -39,7 +39,7 @@ export const fakeChatServer = {
   },
 
   closeSockets(code = 1006) {
-    for (const socket of this.listOpenSockets()) socket.close(code);
+    for (const socket of this.listOpenSockets()) socket.terminate(code);
   },
 
   listOpenSockets() {
@@ -89,7 +89,10 @@ class FakeWebSocket extends EventTarget {
     super();
     Object.assign(this, { url, protocols });
     fakeChatServer.sockets.push(this);
-    setTimeout(() => (fakeChatServer.isAcceptingSockets ? this.open() : this.close(1006)));
+    setTimeout(
+      () => (fakeChatServer.isAcceptingSockets ? this.open() : this.terminate(1006)),
+      fakeChatServer.handshakeDelayMs,
+    );
   }
 
   emitEvent(type, fields) {
@@ -112,7 +115,12 @@ class FakeWebSocket extends EventTarget {
     this.receiveFrame(answerFrame(JSON.parse(data)));
   }
 
+  /** As on Android, it has no effect during the handshake. */
   close(code) {
+    if (this.readyState !== CONNECTING) this.terminate(code);
+  }
+
+  terminate(code) {
     this.readyState = CLOSED;
     setTimeout(() => this.emitEvent('close', { code }));
   }
@@ -124,6 +132,7 @@ export function resetChatServer() {
     revision: 0,
     sockets: [],
     isAcceptingSockets: true,
+    handshakeDelayMs: 0,
     /** The author of the messages that the app sends. */
     member: null,
     /** When set, the fields of the error frame that answers `message.send`. */

@@ -30,7 +30,7 @@ const GRID_LAYOUT = {
 
 /**
  * The posts that `parameters` select, as cards or a grid of recipes. `composeParams` adds a
- * ComposeButton, except over the empty and error states. Other props go to PagedList.
+ * ComposeButton, except over the empty state. Other props go to PagedList.
  */
 export default function PostList({
   parameters,
@@ -40,8 +40,7 @@ export default function PostList({
 }) {
   const { t } = useTranslation();
   const { query, isFallback } = usePostList(parameters, hasOfflineFallback);
-  const hasPosts = query.currentData?.pages[0].items.length > 0;
-  const isLoading = !query.currentData && query.isFetching;
+  const isEmpty = query.currentData?.pages[0].items.length === 0 && !query.error;
 
   return (
     <View style={layout.fill}>
@@ -58,7 +57,7 @@ export default function PostList({
         {...(parameters.kind === 'recipe' ? GRID_LAYOUT : CARD_LAYOUT)}
         {...listProps}
       />
-      {composeParams && (hasPosts || isLoading) && <ComposeButton {...composeParams} />}
+      {composeParams && !isEmpty && <ComposeButton {...composeParams} />}
     </View>
   );
 }
