@@ -1,4 +1,5 @@
 import { map } from 'lodash-es';
+import { UNSENT_STATUSES } from './notificationQueries.js';
 
 export const CURRENT_STATUSES = ['active', 'triggered'];
 const STATUSES_BY_SCOPE = { current: CURRENT_STATUSES, past: ['expired', 'cancelled'] };
@@ -13,7 +14,14 @@ export function findAlert(database, conditions) {
 }
 
 export function listCurrentAlerts(database, userId) {
-  return database('alerts').where({ userId }).whereIn('status', CURRENT_STATUSES);
+  const unsentNotificationId = database('notifications')
+    .select('id')
+    .whereRaw('alert_id = alerts.id')
+    .whereIn('status', UNSENT_STATUSES);
+  return database('alerts')
+    .select('*', { unsentNotificationId })
+    .where({ userId })
+    .whereIn('status', CURRENT_STATUSES);
 }
 
 export function listAlerts(database, userId, { scope, beforeSortKey, limit }) {

@@ -10,9 +10,13 @@ export function isSameAlert(alert, otherAlert) {
   return IDENTITY_FIELDS.every((field) => alert[field] === otherAlert[field]);
 }
 
-/** A triggered vacancy alert counts because it can reactivate. */
-export function countsTowardLimit({ kind, status }) {
-  return status === 'active' || (status === 'triggered' && kind === 'vacancy');
+/**
+ * A triggered alert counts while it can reactivate: a vacancy alert always, and an opening alert
+ * until its push is sent, because reservationOpensAt can still move.
+ */
+export function countsTowardLimit({ kind, status, unsentNotificationId }) {
+  const canReactivate = kind === 'vacancy' || Boolean(unsentNotificationId);
+  return status === 'active' || (status === 'triggered' && canReactivate);
 }
 
 export function assertWithinAlertLimit(alertCount) {

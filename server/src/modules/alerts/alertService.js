@@ -21,7 +21,7 @@ export function createAlertService(services) {
 
   async function toAlerts(rows) {
     const campsitesById = await campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId'));
-    return rows.map(({ hasSeenFull, notifiedOpensAt, ...alert }) => ({
+    return rows.map(({ hasSeenFull, notifiedOpensAt, unsentNotificationId, ...alert }) => ({
       ...alert,
       campsite: campsitesById.get(alert.campsiteId),
     }));
