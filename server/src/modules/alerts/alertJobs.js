@@ -1,9 +1,11 @@
+import { random } from 'lodash-es';
 import { HostBusyError } from '../../adapters/bookingSource/hostLimiter.js';
 
 const CHECK_JOB_NAME = 'check_campsite_vacancy';
 /** Lower numbers run first, so a poll cycle never holds up the scheduled jobs, which have 0. */
 const CHECK_JOB_PRIORITY = 1;
-const BUSY_HOST_DELAY_MS = 10_000;
+/** With one fixed delay, a slow host's checks would return together and only four would run. */
+const BUSY_HOST_DELAY_RANGE_MS = [5000, 15_000];
 
 /** The key replaces a waiting job for the same campsite. A locked job loses it and blocks nothing. */
 function createCheckJob(campsiteId) {
@@ -28,7 +30,7 @@ export function createAlertJobs({ alertService }) {
     } catch (error) {
       if (!(error instanceof HostBusyError)) throw error;
       // The queue runs on the system time, not on the injected clock.
-      const runAt = new Date(Date.now() + BUSY_HOST_DELAY_MS);
+      const runAt = new Date(Date.now() + random(...BUSY_HOST_DELAY_RANGE_MS));
       await addJobs([{ ...createCheckJob(campsiteId), runAt }]);
     }
   }
