@@ -4,7 +4,8 @@ const WEB_PROTOCOLS = ['http:', 'https:'];
 // In 네이버(naver.me/a)에서, linkifyjs would read the parenthesis and the particle as the path.
 const PARENTHESIZED_ADDRESS_PATTERN = /\(([^()]*\.[a-z]{2}[^()]*)\)/gi;
 
-function isWebUrl(url) {
+/** @param {URL | null} url */
+export function isWebUrl(url) {
   if (url === null || url.username || url.password) return false;
   return WEB_PROTOCOLS.includes(url.protocol) && url.hostname.includes('.');
 }

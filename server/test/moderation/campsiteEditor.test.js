@@ -84,9 +84,19 @@ test('stores social links', async () => {
   expect(response.body.socialLinks).toEqual(socialLinks);
 });
 
+test.each(['https://booking.example/list?', 'https://booking.example/camp(no.ab)'])(
+  'stores the reservationUrl %s',
+  async (reservationUrl) => {
+    const response = await patchCampsite(await createTestCampsite(), { reservationUrl });
+
+    expect(response.body.reservationUrl).toBe(reservationUrl);
+  },
+);
+
 test.each([
   { reservationUrl: 'javascript:alert(1)' },
   { reservationUrl: 'call us or see https://booking.example' },
+  { reservationUrl: 'https://booking.example/ or call us' },
   { reservationUrl: '' },
   { photos: ['file:///photo.jpg'] },
   { photos: ['/health'] },

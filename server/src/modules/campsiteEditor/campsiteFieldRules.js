@@ -1,7 +1,7 @@
 import { mapValues, uniqBy } from 'lodash-es';
 import { ApiError } from '../../errors.js';
 import { normalizeRequiredText } from '../../utils/text.js';
-import { parseWebUrl } from '../../utils/webUrls.js';
+import { isWebUrl } from '../../utils/webUrls.js';
 
 const PHOTO_PATH_PATTERN = /^\/photos\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
@@ -18,10 +18,10 @@ function normalizeNullableText(text) {
   return normalizeText(text) || null;
 }
 
-/** parseWebUrl also finds a URL inside other text; here all of `text` must be the URL. */
 function normalizeWebUrl(text, fieldName) {
-  const url = parseWebUrl(text);
-  if (url === URL.parse(text)?.href) return url;
+  const url = URL.parse(text);
+  // URL.parse would percent-encode any words that follow the address.
+  if (isWebUrl(url) && !/\s/.test(text.trim())) return url.href;
   throw new ApiError('url_invalid', `${fieldName} must be an http or https URL, received ${text}`);
 }
 
