@@ -2,8 +2,11 @@ import * as openid from 'openid-client';
 import { ApiError } from '../errors.js';
 
 const REQUEST_TIMEOUT_SECONDS = 8;
+/** openid-client reports a timeout and a 5xx response as ClientErrors, like an invalid ID token. */
+const OUTAGE_ERROR_CODES = ['OAUTH_TIMEOUT', 'OAUTH_RESPONSE_IS_NOT_CONFORM'];
 
 function isRejection(error) {
+  if (OUTAGE_ERROR_CODES.includes(error.code)) return false;
   return error instanceof openid.ResponseBodyError || error instanceof openid.ClientError;
 }
 

@@ -12,8 +12,7 @@ setUpTestServer();
 const discoveryOptions = { execute: [allowInsecureRequests] };
 
 /** Runs the browser's part of the code flow against a local provider. */
-async function authorizeTestLogin() {
-  const app = express();
+async function authorizeTestLogin(app = express()) {
   const url = await startLocalHttpServer(app);
   const oidc = { issuerUrl: `${url}/dev/oidc`, clientId: 'pitchlight' };
   app.use('/dev', createOidcRouter({ ...testServer, config: { oidc } }));
@@ -59,6 +58,15 @@ test.each([
   const redemption = identityProvider.redeemCode({ ...result, [fieldName]: value });
 
   await expect(redemption).rejects.toMatchObject({ code: 'sign_in_failed' });
+});
+
+test('reports sign_in_unavailable when the token endpoint returns 502', async () => {
+  const app = express().post('/dev/oidc/token', (_request, response) => response.sendStatus(502));
+  const { identityProvider, result } = await authorizeTestLogin(app);
+
+  const redemption = identityProvider.redeemCode(result);
+
+  await expect(redemption).rejects.toMatchObject({ code: 'sign_in_unavailable' });
 });
 
 test('reports sign_in_unavailable when discovery fails', async () => {
