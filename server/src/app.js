@@ -2,6 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAuthentication } from './middleware/authentication.js';
+import { disableCaching } from './middleware/cacheControl.js';
 import { createContractValidation } from './middleware/contractValidation.js';
 import { handleError } from './middleware/errorHandling.js';
 import { createRequestLogging } from './middleware/requestLogging.js';
@@ -39,12 +40,15 @@ export function createApp(services) {
   const { config, createExtraRouter, contractValidation = createContractValidation() } = services;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
+  // Express would hash every body. The routes that support revalidation set their own ETag.
+  app.disable('etag');
 
   app.use(createRequestLogging(services));
   if (createExtraRouter) app.use(createExtraRouter(services));
   // Photos and tiles are public, so any origin may embed them.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(compression());
+  app.use(disableCaching);
   app.use(createAuthentication(services));
   app.use(createWriteRateLimit(services));
   app.use(parseRequest);

@@ -1,5 +1,5 @@
 import knex from 'knex';
-import { camelCase, mapKeys, memoize } from 'lodash-es';
+import { camelCase, memoize } from 'lodash-es';
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 
@@ -14,7 +14,10 @@ const toPropertyName = memoize(camelCase);
 const toSqlName = memoize((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 
 function convertRow(row) {
-  return row?.constructor === Object ? mapKeys(row, (_value, name) => toPropertyName(name)) : row;
+  if (row?.constructor !== Object) return row;
+  const convertedRow = {};
+  for (const name in row) convertedRow[toPropertyName(name)] = row[name];
+  return convertedRow;
 }
 
 async function assertReachable(connection) {

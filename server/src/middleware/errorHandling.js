@@ -1,3 +1,4 @@
+import { isDatabaseUnavailableError } from '../database/connectionErrors.js';
 import { ApiError } from '../errors.js';
 
 /** The codes for errors thrown by Express, the body parser and the contract validator. */
@@ -9,8 +10,9 @@ const CODES_BY_STATUS = {
   415: 'unsupported_media_type',
 };
 
-function toApiError(error) {
+export function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailableError(error)) return new ApiError('database_unavailable');
   const code = CODES_BY_STATUS[error.status];
   return code ? new ApiError(code, error.message) : new ApiError('internal_error');
 }
@@ -21,6 +23,5 @@ export function handleError(error, request, response, next) {
   const problem = toApiError(error).toProblem();
   if (problem.status >= 500) request.log.error({ err: error }, problem.title);
   if (problem.retryAfterSeconds) response.set('Retry-After', problem.retryAfterSeconds);
-  response.set('Cache-Control', 'no-store');
   response.status(problem.status).type('application/problem+json').json(problem);
 }

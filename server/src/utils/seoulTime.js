@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 
-export const SEOUL_TIME_ZONE = 'Asia/Seoul';
+/** Korea has no daylight saving time, and an IANA zone costs an Intl call per conversion. */
+export const SEOUL_TIME_ZONE = 'UTC+9';
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function toSeoulDateTime(time) {
   return DateTime.fromJSDate(time, { zone: SEOUL_TIME_ZONE });

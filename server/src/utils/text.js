@@ -30,8 +30,3 @@ export function normalizeRequiredText(fieldName, text, minLength = 1) {
 export function normalizeSearchText(text) {
   return text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }
-
-/** Returns a LIKE pattern that matches any value containing `text`, with `%` and `_` as text. */
-export function createSubstringPattern(text) {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}

@@ -44,6 +44,18 @@ test('asks the source once for the calendar requests of one minute', async () =>
   expect(getAvailability).toHaveBeenCalledTimes(1);
 });
 
+test('returns the newer calendar after a refresh within the minute', async () => {
+  const { id } = await createTestCampsite();
+  await testServer.availabilityService.refreshCalendar(id);
+  await requestAsGuest().get(`/campsites/${id}/availability`);
+  testServer.clock.setCurrentTime('2027-05-14T10:00:30+09:00');
+  await testServer.availabilityService.refreshCalendar(id);
+
+  const response = await requestAsGuest().get(`/campsites/${id}/availability`);
+
+  expect(response.body.checkedAt).toBe('2027-05-14T01:00:30.000Z');
+});
+
 test('returns the last calendar as stale when the source fails', async () => {
   const calendar = await getCalendar();
   testServer.clock.setCurrentTime('2027-05-14T11:00:00+09:00');

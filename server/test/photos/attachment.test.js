@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { createPhotosSubquery } from '../../src/database/subqueries.js';
+import { toPhoto } from '../../src/modules/photos/photoResources.js';
 import { createPhotoJobs } from '../../src/modules/photos/photoJobs.js';
 import { createTestPhoto } from '../support/photoFactories.js';
 import { requestAsGuest, setUpTestServer, testServer } from '../support/testServer.js';
@@ -21,7 +23,9 @@ function attachPhotos(member, photos, ownerId = POST_ID) {
 }
 
 async function listAttachedPhotos() {
-  return (await testServer.photoService.getPhotosByOwnerId('post', [POST_ID])).get(POST_ID);
+  const sql = `select ${createPhotosSubquery('post', '?')} as photos`;
+  const { rows } = await testServer.database.raw(sql, [POST_ID]);
+  return rows[0].photos.map(toPhoto);
 }
 
 async function getDownloadStatuses({ url, thumbnailUrl }) {

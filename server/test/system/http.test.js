@@ -1,4 +1,8 @@
-import { expect, test, vi } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import knex from 'knex';
+import { noop } from 'lodash-es';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { connectDatabase } from '../../src/database/connection.js';
 import { createLogger } from '../../src/logger.js';
 import {
@@ -11,6 +15,19 @@ import {
 import { createTestMember } from '../support/userFactories.js';
 
 setUpTestServer();
+
+/** Starts an API server whose database address is a `tcpServer` that drops every connection. */
+async function startServerWithoutDatabase() {
+  const tcpServer = createServer((socket) => socket.resume().end()).listen(0, '127.0.0.1');
+  await once(tcpServer, 'listening');
+  const connection = { host: '127.0.0.1', port: tcpServer.address().port };
+  const database = knex({ client: 'pg', connection, log: { warn: noop } });
+  onTestFinished(async () => {
+    tcpServer.close();
+    await database.destroy();
+  });
+  return { tcpServer, server: await startTestServer({ database }) };
+}
 
 test('GET /health returns 200 when the database responds', async () => {
   const response = await requestAsGuest().get('/health');
@@ -26,6 +43,41 @@ test('GET /health returns 503 when the database does not respond', async () => {
   const response = await requestAsGuest(server).get('/health');
 
   expect(response.status).toBe(503);
+});
+
+test('returns 503 when the database drops the connection', async () => {
+  const { server } = await startServerWithoutDatabase();
+
+  const response = await requestAsGuest(server).get('/posts');
+
+  expect(response.body).toMatchObject({ status: 503, code: 'database_unavailable' });
+});
+
+test('returns 503 when the database refuses the connection', async () => {
+  const { server, tcpServer } = await startServerWithoutDatabase();
+  await once(tcpServer.close(), 'close');
+
+  const response = await requestAsGuest(server).get('/posts');
+
+  expect(response.body).toMatchObject({ status: 503, code: 'database_unavailable' });
+});
+
+test.each([
+  [503, 'ends with its connection', 'select pg_terminate_backend(pg_backend_pid())'],
+  [500, 'is invalid', 'select 1 / 0'],
+])('returns %d when a query %s', async (expectedStatus, _description, sql) => {
+  const { database, postService } = testServer;
+  vi.spyOn(postService, 'listPosts').mockImplementation(async () => database.raw(sql));
+
+  const response = await requestAsGuest().get('/posts');
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+test("forbids caching a member's data", async () => {
+  const response = await requestAs(await createTestMember()).get('/me');
+
+  expect(response.get('Cache-Control')).toBe('no-store');
 });
 
 test('returns problem details for an unknown path', async () => {

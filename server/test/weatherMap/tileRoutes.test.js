@@ -1,7 +1,12 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { MAX_TILE_RENDERS_PER_MINUTE } from '../../src/modules/weatherMap/tileProvider.js';
-import { requestAsGuest, setUpTestServer, testServer } from '../support/testServer.js';
+import {
+  requestAsGuest,
+  setUpTestServer,
+  startTestServer,
+  testServer,
+} from '../support/testServer.js';
 import {
   createTestGrid,
   TEST_EPOCH_HOUR,
@@ -17,8 +22,11 @@ function getTile({
   layer = 'wind',
   epochHour = TEST_EPOCH_HOUR,
   coordinates = '7/109/50',
+  server,
 } = {}) {
-  return requestAsGuest().get(`/map/tiles/${version}/${layer}/${epochHour}/${coordinates}.png`);
+  return requestAsGuest(server).get(
+    `/map/tiles/${version}/${layer}/${epochHour}/${coordinates}.png`,
+  );
 }
 
 function exhaustRenderLimit() {
@@ -75,6 +83,16 @@ test('returns 429 for an uncached tile when the client is over its render limit'
   const response = await getTile({ layer: 'rain' });
 
   expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
+});
+
+test('counts the renders of one IPv6 /64 prefix together', async () => {
+  const server = await startTestServer({ config: { ...testServer.config, trustedProxyCount: 1 } });
+  await getTile({ server, layer: 'wind' }).set('X-Forwarded-For', '2001:db8::1');
+  await exhaustRenderLimit();
+
+  const response = await getTile({ server, layer: 'rain' }).set('X-Forwarded-For', '2001:db8::2');
+
+  expect(response.status).toBe(429);
 });
 
 test('serves a cached tile when the client is over its render limit', async () => {

@@ -1,18 +1,23 @@
 import { hash, randomBytes } from 'node:crypto';
 import { publishEvent } from '../../database/events.js';
 import { ApiError } from '../../errors.js';
-import { addDuration } from '../../utils/seoulTime.js';
+import { DAY_MS } from '../../utils/seoulTime.js';
+import { toUser } from '../users/userResources.js';
 import * as sessionQueries from './sessionQueries.js';
 
 /** Carries `{ sessionId }`. */
 export const SESSION_REVOKED_CHANNEL = 'session_revoked';
 
 // A push token ends with its session, so a session in use always outlasts the longest alert (180 days).
-const SESSION_LIFETIME = { days: 210 };
-const MIN_REMAINING_LIFETIME = { days: 200 };
+const SESSION_LIFETIME_MS = 210 * DAY_MS;
+const MIN_REMAINING_LIFETIME_MS = 200 * DAY_MS;
 
 function hashToken(token) {
   return hash('sha256', token);
+}
+
+function getExpiryTime(currentTime) {
+  return new Date(currentTime.getTime() + SESSION_LIFETIME_MS);
 }
 
 export function createAuthService({ database, clock, identityProvider, userService }) {
@@ -23,7 +28,7 @@ export function createAuthService({ database, clock, identityProvider, userServi
       userId: user.id,
       tokenHash: hashToken(token),
       createdAt,
-      expiresAt: addDuration(createdAt, SESSION_LIFETIME),
+      expiresAt: getExpiryTime(createdAt),
     });
     return { token, user };
   }
@@ -49,19 +54,14 @@ export function createAuthService({ database, clock, identityProvider, userServi
     /** Returns `{ user, sessionId }` and extends the session, or throws `session_expired`. */
     async authenticateToken(token) {
       const currentTime = clock.getCurrentTime();
-      const session = await sessionQueries.findUnexpiredSession(
-        database,
-        hashToken(token),
-        currentTime,
-      );
-      const user = session && (await userService.findUser(session.userId));
-      if (!user) throw new ApiError('session_expired');
+      const row = await sessionQueries.findSessionUser(database, hashToken(token), currentTime);
+      if (!row) throw new ApiError('session_expired');
 
-      if (session.expiresAt < addDuration(currentTime, MIN_REMAINING_LIFETIME)) {
-        const expiresAt = addDuration(currentTime, SESSION_LIFETIME);
-        await sessionQueries.updateSessionExpiry(database, session.id, expiresAt);
+      const { sessionId, sessionExpiresAt } = row;
+      if (sessionExpiresAt - currentTime < MIN_REMAINING_LIFETIME_MS) {
+        await sessionQueries.updateSessionExpiry(database, sessionId, getExpiryTime(currentTime));
       }
-      return { user, sessionId: session.id };
+      return { user: toUser(row), sessionId };
     },
 
     revokeSession(sessionId) {

@@ -2,8 +2,13 @@ export async function insertSession(database, session) {
   await database('sessions').insert(session);
 }
 
-export function findUnexpiredSession(database, tokenHash, currentTime) {
-  return database('sessions').where({ tokenHash }).where('expiresAt', '>', currentTime).first();
+/** Returns the user's row with the `sessionId` and `sessionExpiresAt` of an unexpired session. */
+export function findSessionUser(database, tokenHash, currentTime) {
+  return database('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    .where({ tokenHash, deletedAt: null })
+    .where('expiresAt', '>', currentTime)
+    .first('users.*', { sessionId: 'sessions.id', sessionExpiresAt: 'expiresAt' });
 }
 
 export async function updateSessionExpiry(database, sessionId, expiresAt) {

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendEncodedJson } from '../../utils/encodedJson.js';
 
 export function createAvailabilityRouter({ availabilityService }) {
   const router = Router();
@@ -9,7 +10,8 @@ export function createAvailabilityRouter({ availabilityService }) {
   });
 
   router.get('/campsites/:id/availability', async (request, response) => {
-    response.json(await availabilityService.getCalendar(request.params.id));
+    const calendar = await availabilityService.getEncodedCalendar(request.params.id);
+    sendEncodedJson(request, response, calendar);
   });
 
   return router;

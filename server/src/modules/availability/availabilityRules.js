@@ -1,10 +1,10 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { times } from 'lodash-es';
+import { DAY_MS } from '../../utils/seoulTime.js';
 
 export const MAX_CHECK_IN_LEAD_DAYS = 180;
 const MAX_NIGHT_COUNT = 7;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Checks for `{ date, zone, freeCount }[]`, where a null freeCount means unknown. */
 export const isAvailabilityList = addFormats(new Ajv()).compile({

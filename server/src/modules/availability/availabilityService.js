@@ -1,13 +1,17 @@
 import { inRange, map, uniq } from 'lodash-es';
 import { HostBusyError } from '../../adapters/bookingSource/hostLimiter.js';
 import { ApiError } from '../../errors.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
+import { encodeJson } from '../../utils/encodedJson.js';
 import { getSeoulDate } from '../../utils/seoulTime.js';
+import { createSingleFlight } from '../../utils/singleFlight.js';
 import * as availabilityQueries from './availabilityQueries.js';
 import { isAvailabilityList, listCalendarDates } from './availabilityRules.js';
 
 /** Shorter than the app's request timeout, so that an alert is saved even when the source hangs. */
 const SOURCE_TIMEOUT_MS = 10_000;
 const CALENDAR_MAX_AGE_MS = 60_000;
+const MAX_CACHED_CALENDAR_COUNT = 200;
 
 const zoneCollator = new Intl.Collator('ko', { numeric: true });
 
@@ -36,7 +40,8 @@ export function createAvailabilityService({
   campsiteService,
   sourceTimeoutMs = SOURCE_TIMEOUT_MS,
 }) {
-  const refreshesByCampsiteId = new Map();
+  const shareCall = createSingleFlight();
+  const bodyCache = createAsyncCache({ max: MAX_CACHED_CALENDAR_COUNT });
 
   /**
    * Returns null when the source fails, times out or returns anything but an availability list.
@@ -79,18 +84,20 @@ export function createAvailabilityService({
 
   /** Asks the source regardless of the cache. Concurrent callers share one request. */
   function refreshCalendar(campsiteId) {
-    if (!refreshesByCampsiteId.has(campsiteId)) {
-      const removeRefresh = () => refreshesByCampsiteId.delete(campsiteId);
-      refreshesByCampsiteId.set(campsiteId, fetchCalendar(campsiteId).finally(removeRefresh));
-    }
-    return refreshesByCampsiteId.get(campsiteId);
+    return shareCall(campsiteId, () => fetchCalendar(campsiteId));
   }
 
-  async function getCalendar(campsiteId) {
-    const row = await availabilityQueries.findCalendar(database, campsiteId);
-    const isFresh = row && inRange(clock.getCurrentTime() - row.attemptedAt, CALENDAR_MAX_AGE_MS);
-    return isFresh ? toCalendar(row) : refreshCalendar(campsiteId);
+  /** Resolves to the result of `encodeJson`, because a calendar has 187 nights for each zone. */
+  async function getEncodedCalendar(campsiteId) {
+    const attemptedAt = await availabilityQueries.findAttemptTime(database, campsiteId);
+    const isFresh =
+      attemptedAt && inRange(clock.getCurrentTime() - attemptedAt, CALENDAR_MAX_AGE_MS);
+    if (!isFresh) return encodeJson(await refreshCalendar(campsiteId));
+
+    return bodyCache.getValue(`${campsiteId}/${attemptedAt.getTime()}`, async () =>
+      encodeJson(toCalendar(await availabilityQueries.findCalendar(database, campsiteId))),
+    );
   }
 
-  return { fetchAvailability, isCampsiteSupported, refreshCalendar, getCalendar };
+  return { fetchAvailability, isCampsiteSupported, refreshCalendar, getEncodedCalendar };
 }

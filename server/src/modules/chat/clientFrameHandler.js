@@ -1,17 +1,17 @@
 import pLimit from 'p-limit';
 import { createRateLimiter } from '../../database/rateLimiter.js';
-import { ApiError } from '../../errors.js';
+import { toApiError } from '../../middleware/errorHandling.js';
 import { assertCanContribute } from '../users/userPermissions.js';
 import { closeWithError, sendError, sendFrame } from './frameDelivery.js';
 import { assertClientFrame, getSchemaValidator, parseFrame } from './frameValidation.js';
 
 const REPORT_RATE_LIMIT = { name: 'chat_reports', limit: 20, windowSeconds: 60 };
 
-/** Returns `error` if it is an ApiError. Any other is logged and reported as `internal_error`. */
+/** Returns the ApiError to report for `error`, and logs `error` if the server is at fault. */
 export function toSocketError(error, logger) {
-  if (error instanceof ApiError) return error;
-  logger.error({ err: error }, 'chat socket operation failed');
-  return new ApiError('internal_error');
+  const apiError = toApiError(error);
+  if (apiError.status >= 500) logger.error({ err: error }, 'chat socket operation failed');
+  return apiError;
 }
 
 /** Returns `answerFrames(socket, connection)`, which answers each client frame with one frame. */

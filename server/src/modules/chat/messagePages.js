@@ -1,3 +1,4 @@
+import { createSingleFlight } from '../../utils/singleFlight.js';
 import { listMessagesBackward, listMessagesForward } from './messageQueries.js';
 import { toChatMessage } from './messageResources.js';
 
@@ -19,14 +20,6 @@ async function queryPage(database, { revision, direction, limit, ...filters }) {
  * concurrent calls with equal options, which include the room's revision, share one query.
  */
 export function createPageLoader(database) {
-  const pendingPagesByKey = new Map();
-
-  return function loadPage(options) {
-    const key = JSON.stringify(options);
-    if (!pendingPagesByKey.has(key)) {
-      const page = queryPage(database, options).finally(() => pendingPagesByKey.delete(key));
-      pendingPagesByKey.set(key, page);
-    }
-    return pendingPagesByKey.get(key);
-  };
+  const shareCall = createSingleFlight();
+  return (options) => shareCall(JSON.stringify(options), () => queryPage(database, options));
 }

@@ -1,3 +1,5 @@
+import { createAuthorSubquery, createCampsiteSubquery } from '../../database/subqueries.js';
+
 function selectMessages(database) {
   return database('chatMessages as message')
     .leftJoin('users as author', (join) =>
@@ -50,8 +52,9 @@ export function listMessagesForward(database, { campsiteId, excludedUserIds, cur
 
 /** Each row's `context` holds up to `contextCount` preceding messages, oldest first. */
 export function listMessagesWithContext(database, messageIds, contextCount) {
+  const author = createAuthorSubquery('preceding_messages.user_id');
   const context = database.raw(
-    `(select coalesce(json_agg(json_build_object('authorId', user_id, 'text', text) order by sequence), '[]')
+    `(select coalesce(json_agg(json_build_object('author', ${author}, 'text', text) order by sequence), '[]')
       from (
         select user_id, text, sequence from chat_messages
         where campsite_id = message.campsite_id and sequence < message.sequence and not deleted
@@ -60,7 +63,8 @@ export function listMessagesWithContext(database, messageIds, contextCount) {
     [contextCount],
   );
   return database('chatMessages as message')
-    .select('message.*', context)
+    .select('id', 'userId', 'text', 'hidden', context)
+    .select({ campsite: database.raw(createCampsiteSubquery('message.campsite_id')) })
     .whereIn('id', messageIds)
     .where({ deleted: false });
 }

@@ -32,17 +32,9 @@ export function toChatMessage(row) {
   };
 }
 
-export function toModerationTarget(row) {
+export function toModerationTarget({ userId, text, hidden, campsite, context }) {
   return {
-    id: row.id,
-    authorId: row.userId,
-    title: null,
-    text: row.text,
-    photos: [],
-    isHidden: row.hidden,
-    createdAt: row.sentAt,
-    campsiteId: row.campsiteId,
-    postId: null,
-    context: row.context,
+    authorId: userId,
+    content: { text, photos: [], isHidden: hidden, campsite, post: null, context },
   };
 }

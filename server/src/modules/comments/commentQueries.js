@@ -1,7 +1,15 @@
+import { createAuthorSubquery } from '../../database/subqueries.js';
+
+const POST_SUBQUERY = `(select json_build_object('id', id, 'title', title, 'isHidden', hidden)
+  from posts where id = comments.post_id)`;
+
 function selectComments(database) {
   return database('comments')
     .leftJoin('comments as parents', 'parents.id', 'comments.parentId')
-    .select('comments.*', 'parents.userId as parentUserId');
+    .select('comments.*', {
+      author: database.raw(createAuthorSubquery('comments.user_id')),
+      parentAuthor: database.raw(createAuthorSubquery('parents.user_id')),
+    });
 }
 
 /** A deleted comment is listed only while it is the first comment of a thread that has replies. */
@@ -28,9 +36,13 @@ export function listComments(database, postId, { after, limit }) {
 /** Excludes deleted comments. */
 export function listCommentsByIds(database, commentIds) {
   return selectComments(database)
-    .select('parents.text as parentText')
+    .select({ parentText: 'parents.text', post: database.raw(POST_SUBQUERY) })
     .whereIn('comments.id', commentIds)
     .whereNull('comments.deletedAt');
+}
+
+export function findComment(database, commentId) {
+  return listCommentsByIds(database, [commentId]).first();
 }
 
 export function findCommentByIdempotencyKey(database, userId, idempotencyKey) {
@@ -51,14 +63,14 @@ export async function countVisibleComments(database, postId) {
   return commentCount;
 }
 
-/** Returns the new row, or undefined when the user already has a comment with the idempotency key. */
+/** Returns the new id, or undefined when the user already has a comment with the idempotency key. */
 export async function insertComment(database, fields) {
   const [row] = await database('comments')
     .insert(fields)
     .onConflict(['userId', 'idempotencyKey'])
     .ignore()
-    .returning('*');
-  return row;
+    .returning('id');
+  return row?.id;
 }
 
 export async function updateComments(database, commentIds, changes) {

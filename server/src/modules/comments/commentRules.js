@@ -1,6 +1,4 @@
-import { pick, uniqBy } from 'lodash-es';
-
-const POSITION_FIELDS = ['id', 'postId', 'parentId', 'threadNumber', 'sequenceNumber', 'createdAt'];
+import { uniqBy } from 'lodash-es';
 
 function getStatus(row, blockedUserIds) {
   if (row.deletedAt) return 'deleted';
@@ -9,15 +7,20 @@ function getStatus(row, blockedUserIds) {
 }
 
 /** Returns the Comment resource. One that is not visible keeps only its position in the thread. */
-export function toComment(row, authorsById, blockedUserIds) {
+export function toComment(row, blockedUserIds = []) {
   const status = getStatus(row, blockedUserIds);
-  const { text = null, userId, parentUserId } = status === 'visible' ? row : {};
+  const { text = null, author = null, parentAuthor = null } = status === 'visible' ? row : {};
   return {
-    ...pick(row, POSITION_FIELDS),
+    id: row.id,
+    postId: row.postId,
+    parentId: row.parentId,
+    threadNumber: row.threadNumber,
+    sequenceNumber: row.sequenceNumber,
+    createdAt: row.createdAt,
     status,
     text,
-    author: authorsById.get(userId) ?? null,
-    parentAuthor: authorsById.get(parentUserId) ?? null,
+    author,
+    parentAuthor,
   };
 }
 

@@ -12,32 +12,19 @@ function createNotFoundError(commentId) {
   return new ApiError('comment_not_found', `No visible comment has id ${commentId}`);
 }
 
-function toModerationTarget(row) {
+function toModerationTarget({ userId, text, hidden, post, parentAuthor, parentText }) {
+  const context = parentText ? [{ author: parentAuthor, text: parentText }] : [];
   return {
-    id: row.id,
-    authorId: row.userId,
-    title: null,
-    text: row.text,
-    photos: [],
-    isHidden: row.hidden,
-    createdAt: row.createdAt,
-    campsiteId: null,
-    postId: row.postId,
-    context: row.parentText ? [{ authorId: row.parentUserId, text: row.parentText }] : [],
+    authorId: userId,
+    content: { text, photos: [], isHidden: hidden, campsite: null, post, context },
   };
 }
 
 export function createCommentService(services) {
-  const { database, clock, userService, blockService, postService, inboxService } = services;
-
-  async function createResources(rows, blockedUserIds = []) {
-    const userIds = rows.flatMap((row) => [row.userId, row.parentUserId]);
-    const authorsById = await userService.getAuthorsById(userIds);
-    return rows.map((row) => toComment(row, authorsById, blockedUserIds));
-  }
+  const { database, clock, blockService, postService, inboxService } = services;
 
   async function getParent(transaction, postId, parentId) {
-    const [parent] = await commentQueries.listCommentsByIds(transaction, [parentId]);
+    const parent = await commentQueries.findComment(transaction, parentId);
     if (parent?.postId !== postId || parent.hidden) throw createNotFoundError(parentId);
     return parent;
   }
@@ -47,11 +34,11 @@ export function createCommentService(services) {
     await postService.setCommentCount(transaction, postId, commentCount);
   }
 
-  async function addInboxItems(transaction, post, comment) {
+  async function addInboxItems(transaction, post, comment, parent) {
     const recipients = listRecipients({
       commenterId: comment.userId,
       postAuthorId: post.userId,
-      parentAuthorId: comment.parentUserId,
+      parentAuthorId: parent?.userId,
     });
     const excerpt = [...comment.text].slice(0, INBOX_EXCERPT_LENGTH).join('');
     for (const { userId, kind } of recipients) {
@@ -72,17 +59,18 @@ export function createCommentService(services) {
     const { postId, parentId, userId, idempotencyKey } = fields;
     const post = await postService.lockVisiblePost(transaction, postId);
     const parent = parentId && (await getParent(transaction, postId, parentId));
-    const row = await commentQueries.insertComment(transaction, {
+    const commentId = await commentQueries.insertComment(transaction, {
       ...fields,
       rootSequenceNumber: parent?.threadNumber,
       createdAt: clock.getCurrentTime(),
     });
-    if (!row)
+    if (!commentId) {
       return commentQueries.findCommentByIdempotencyKey(transaction, userId, idempotencyKey);
+    }
 
-    const comment = { ...row, parentUserId: parent?.userId };
+    const comment = await commentQueries.findComment(transaction, commentId);
     await refreshCommentCount(transaction, postId);
-    await addInboxItems(transaction, post, comment);
+    await addInboxItems(transaction, post, comment, parent);
     return comment;
   }
 
@@ -107,7 +95,7 @@ export function createCommentService(services) {
       const rows = await commentQueries.listComments(database, postId, { after, limit: limit + 1 });
       const page = createPage(rows, limit, (row) => [row.threadNumber, row.sequenceNumber]);
       const blockedUserIds = viewerId ? await blockService.listBlockedUserIds(viewerId) : [];
-      return { ...page, items: await createResources(page.items, blockedUserIds) };
+      return { ...page, items: page.items.map((row) => toComment(row, blockedUserIds)) };
     },
 
     /** A reply to a reply joins the same thread, so threads have one level. */
@@ -116,12 +104,11 @@ export function createCommentService(services) {
       const row = await database.transaction((transaction) =>
         saveComment(transaction, { ...fields, text: normalizeRequiredText('text', text) }),
       );
-      const [comment] = await createResources([row]);
-      return comment;
+      return toComment(row);
     },
 
     async deleteComment(userId, commentId) {
-      const [row] = await commentQueries.listCommentsByIds(database, [commentId]);
+      const row = await commentQueries.findComment(database, commentId);
       if (!row) throw createNotFoundError(commentId);
       assertAuthor(row, userId);
       await database.transaction((transaction) => deleteComments(transaction, [row]));

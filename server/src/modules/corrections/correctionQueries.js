@@ -1,19 +1,28 @@
-/** Returns undefined when the user already has a correction with the `clientCorrectionId`. */
+import { createAuthorSubquery, createPhotosSubquery } from '../../database/subqueries.js';
+
+function selectCorrections(database) {
+  return database('corrections').select('*', {
+    author: database.raw(createAuthorSubquery('corrections.user_id')),
+    photos: database.raw(createPhotosSubquery('correction', 'corrections.id')),
+  });
+}
+
+/** Returns the new id, or undefined when the user has already used the `clientCorrectionId`. */
 export async function insertCorrection(database, correction) {
   const [row] = await database('corrections')
     .insert(correction)
     .onConflict(['userId', 'clientCorrectionId'])
     .ignore()
-    .returning('*');
-  return row;
+    .returning('id');
+  return row?.id;
 }
 
 export function findCorrection(database, conditions) {
-  return database('corrections').where(conditions).first();
+  return selectCorrections(database).where(conditions).first();
 }
 
 export function listUserCorrections(database, userId, { sortKey, limit }) {
-  const query = database('corrections')
+  const query = selectCorrections(database)
     .where({ userId })
     .orderBy('sequenceNumber', 'desc')
     .limit(limit);
@@ -21,7 +30,7 @@ export function listUserCorrections(database, userId, { sortKey, limit }) {
 }
 
 export function listPendingCorrections(database, { sortKey, limit }) {
-  const query = database('corrections')
+  const query = selectCorrections(database)
     .where({ status: 'pending' })
     .orderBy('sequenceNumber')
     .limit(limit);

@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors.js';
+import { toPhoto } from '../photos/photoResources.js';
 import * as correctionQueries from './correctionQueries.js';
 
 /** Returns `applyReview`, which commits the outcome, the campsite changes and the inbox item together. */
@@ -7,11 +8,11 @@ export function createCorrectionReview(services) {
   const { campsiteEditorService, moderationService } = services;
 
   /** Replaces the correction's photos in `photoUrls` with copies, since a photo has one owner. */
-  async function copySuggestedPhotos(moderatorId, correctionId, photoUrls) {
-    const photosByOwnerId = await photoService.getPhotosByOwnerId('correction', [correctionId]);
+  function copySuggestedPhotos(moderatorId, correction, photoUrls) {
+    const suggestedPhotos = correction.photos.map(toPhoto);
     return Promise.all(
       photoUrls.map(async (url) => {
-        const suggestedPhoto = photosByOwnerId.get(correctionId).find((photo) => photo.url === url);
+        const suggestedPhoto = suggestedPhotos.find((photo) => photo.url === url);
         if (!suggestedPhoto) return url;
         const copiedPhoto = await photoService.copyPhoto(suggestedPhoto.id, moderatorId);
         return copiedPhoto.url;
@@ -43,7 +44,7 @@ export function createCorrectionReview(services) {
     }
     const changes = { ...review.changes };
     if (changes.photos) {
-      changes.photos = await copySuggestedPhotos(moderatorId, correction.id, changes.photos);
+      changes.photos = await copySuggestedPhotos(moderatorId, correction, changes.photos);
     }
 
     const { userId, campsiteId } = correction;

@@ -1,35 +1,28 @@
-import { map, pick } from 'lodash-es';
+import { map } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { ApiError } from '../../errors.js';
 import { normalizeRequiredText } from '../../utils/text.js';
+import { toPhoto } from '../photos/photoResources.js';
 import * as correctionQueries from './correctionQueries.js';
 import { createCorrectionReview } from './correctionReview.js';
 
-const CORRECTION_FIELDS = [
-  'id',
-  'field',
-  'text',
-  'status',
-  'reviewNote',
-  'reviewedAt',
-  'createdAt',
-];
-
 export function createCorrectionService(services) {
-  const { database, clock, userService, campsiteService, photoService } = services;
+  const { database, clock, campsiteService, photoService } = services;
   const applyReview = createCorrectionReview(services);
 
   async function toCorrections(rows) {
-    const [authorsById, campsitesById, photosByOwnerId] = await Promise.all([
-      userService.getAuthorsById(map(rows, 'userId')),
-      campsiteService.getCampsitesById(map(rows, 'campsiteId')),
-      photoService.getPhotosByOwnerId('correction', map(rows, 'id')),
-    ]);
+    const campsitesById = await campsiteService.getCampsitesById(map(rows, 'campsiteId'));
     return rows.map((row) => ({
-      ...pick(row, CORRECTION_FIELDS),
-      author: authorsById.get(row.userId) ?? null,
+      id: row.id,
+      field: row.field,
+      text: row.text,
+      status: row.status,
+      reviewNote: row.reviewNote,
+      reviewedAt: row.reviewedAt,
+      createdAt: row.createdAt,
+      author: row.author,
       campsite: campsitesById.get(row.campsiteId),
-      photos: photosByOwnerId.get(row.id),
+      photos: row.photos.map(toPhoto),
     }));
   }
 
@@ -52,7 +45,7 @@ export function createCorrectionService(services) {
 
   async function findOrInsertCorrection(transaction, userId, input) {
     const { clientCorrectionId, campsiteId, field, text, photoIds = [] } = input;
-    const row = await correctionQueries.insertCorrection(transaction, {
+    const id = await correctionQueries.insertCorrection(transaction, {
       userId,
       clientCorrectionId,
       campsiteId,
@@ -60,11 +53,11 @@ export function createCorrectionService(services) {
       text: normalizeRequiredText('text', text),
       createdAt: clock.getCurrentTime(),
     });
-    if (!row) return correctionQueries.findCorrection(transaction, { userId, clientCorrectionId });
+    if (!id) return correctionQueries.findCorrection(transaction, { userId, clientCorrectionId });
 
-    const attachment = { ownerType: 'correction', ownerId: row.id, userId, photoIds };
+    const attachment = { ownerType: 'correction', ownerId: id, userId, photoIds };
     await photoService.setAttachedPhotos(transaction, attachment);
-    return row;
+    return correctionQueries.findCorrection(transaction, { id });
   }
 
   return {

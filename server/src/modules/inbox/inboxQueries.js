@@ -1,4 +1,5 @@
 import { chunk } from 'lodash-es';
+import { createAuthorSubquery } from '../../database/subqueries.js';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
@@ -15,7 +16,12 @@ export async function insertItems(database, items) {
 }
 
 export function listItems(database, userId, { beforeSequenceNumber, limit }) {
-  const query = selectVisibleItems(database, userId).orderBy('sequenceNumber', 'desc').limit(limit);
+  const query = selectVisibleItems(database, userId)
+    .select('id', 'kind', 'postId', 'commentId', 'details', 'isRead', 'createdAt')
+    .select('sequenceNumber', 'campsiteId')
+    .select({ actor: database.raw(createAuthorSubquery('inbox_items.actor_id')) })
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit);
   if (beforeSequenceNumber !== undefined) query.where('sequenceNumber', '<', beforeSequenceNumber);
   return query;
 }

@@ -1,12 +1,11 @@
-import { map, pick } from 'lodash-es';
+import { map } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { addDuration } from '../../utils/seoulTime.js';
 import * as inboxQueries from './inboxQueries.js';
 
 const RETENTION_DAYS = 90;
-const ITEM_FIELDS = ['id', 'kind', 'postId', 'commentId', 'details', 'isRead', 'createdAt'];
 
-export function createInboxService({ database, clock, userService, campsiteService }) {
+export function createInboxService({ database, clock, campsiteService }) {
   /** An item is `{ userId, kind, details }`, with the ids of its actor, campsite, post or comment. */
   async function addInboxItems(transaction, items) {
     const createdAt = clock.getCurrentTime();
@@ -15,14 +14,10 @@ export function createInboxService({ database, clock, userService, campsiteServi
   }
 
   async function toInboxItems(rows) {
-    const [authorsById, campsitesById] = await Promise.all([
-      userService.getAuthorsById(map(rows, 'actorId')),
-      campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId')),
-    ]);
-    return rows.map((row) => ({
-      ...pick(row, ITEM_FIELDS),
-      actor: authorsById.get(row.actorId) ?? null,
-      campsite: campsitesById.get(row.campsiteId),
+    const campsitesById = await campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId'));
+    return rows.map(({ sequenceNumber, campsiteId, ...item }) => ({
+      ...item,
+      campsite: campsitesById.get(campsiteId),
     }));
   }
 

@@ -1,27 +1,16 @@
-import { map, pick, truncate } from 'lodash-es';
+import { truncate } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
-import { toCampsiteReference } from '../reports/reportCaseList.js';
 import * as moderationQueries from './moderationQueries.js';
 
 const MAX_EXCERPT_LENGTH = 140;
 
 /** The log stores ids only, so it keeps neither a deleted user's nickname nor deleted text. */
-export function createActionLog({ database, clock, userService, campsiteService, reportService }) {
+export function createActionLog({ database, clock, reportService }) {
   async function toActions(rows) {
-    const [usersById, campsitesById, targetsById] = await Promise.all([
-      userService.getAuthorsById(rows.flatMap((row) => [row.moderatorId, row.userId])),
-      campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId')),
-      reportService.getTargetsById(rows.filter((row) => row.targetId)),
-    ]);
+    const targetsById = await reportService.getTargetsById(rows.filter((row) => row.targetId));
     return rows.map((row) => {
-      const target = targetsById.get(row.targetId);
-      return {
-        ...pick(row, ['id', 'kind', 'targetType', 'targetId', 'changedFields', 'createdAt']),
-        moderator: usersById.get(row.moderatorId) ?? null,
-        user: usersById.get(row.userId) ?? null,
-        campsite: toCampsiteReference(campsitesById.get(row.campsiteId)),
-        excerpt: target ? truncate(target.text, { length: MAX_EXCERPT_LENGTH }) : null,
-      };
+      const text = targetsById.get(row.targetId)?.content.text;
+      return { ...row, excerpt: text ? truncate(text, { length: MAX_EXCERPT_LENGTH }) : null };
     });
   }
 

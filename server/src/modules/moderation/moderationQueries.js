@@ -1,9 +1,18 @@
+import { createAuthorSubquery, createCampsiteSubquery } from '../../database/subqueries.js';
+
 export async function insertAction(database, action) {
   await database('moderationActions').insert(action);
 }
 
 export function listActions(database, { beforeId, limit }) {
-  const query = database('moderationActions').orderBy('id', 'desc').limit(limit);
+  const query = database('moderationActions')
+    .select('id', 'kind', 'targetType', 'targetId', 'changedFields', 'createdAt', {
+      moderator: database.raw(createAuthorSubquery('moderation_actions.moderator_id')),
+      user: database.raw(createAuthorSubquery('moderation_actions.user_id')),
+      campsite: database.raw(createCampsiteSubquery('moderation_actions.campsite_id')),
+    })
+    .orderBy('id', 'desc')
+    .limit(limit);
   return beforeId === undefined ? query : query.where('id', '<', beforeId);
 }
 

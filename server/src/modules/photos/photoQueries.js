@@ -1,9 +1,5 @@
 const DETACHED_FIELDS = { status: 'detached', ownerType: null, ownerId: null, position: null };
 
-function selectByOwners(database, ownerType, ownerIds) {
-  return database('photos').where({ ownerType }).whereRaw('owner_id = any(?)', [ownerIds]);
-}
-
 export async function insertPhoto(database, fields) {
   const [row] = await database('photos').insert(fields).returning('*');
   return row;
@@ -11,12 +7,6 @@ export async function insertPhoto(database, fields) {
 
 export function findPhoto(database, photoId) {
   return database('photos').where({ id: photoId }).first();
-}
-
-export function listOwnerPhotos(database, ownerType, ownerIds) {
-  return selectByOwners(database, ownerType, ownerIds)
-    .select('id', 'ownerId', 'width', 'height')
-    .orderBy('position');
 }
 
 /** Returns the row, or undefined when it is neither an upload of `userId` nor on this owner. */
@@ -30,7 +20,9 @@ export async function attachPhoto(database, photoId, { ownerType, ownerId, userI
 }
 
 export async function detachOwnerPhotos(database, ownerType, ownerIds, retainedPhotoIds = []) {
-  await selectByOwners(database, ownerType, ownerIds)
+  await database('photos')
+    .where({ ownerType })
+    .whereRaw('owner_id = any(?)', [ownerIds])
     .whereNotIn('id', retainedPhotoIds)
     .update(DETACHED_FIELDS);
 }

@@ -29,8 +29,6 @@ export function createPhotoRouter({ photoService, database }) {
     return async function sendPhotoFile(request, response) {
       const file = await photoService.getPhotoFile(request.params.id, variant);
       response.set('Cache-Control', 'public, max-age=2592000, immutable');
-      // Without an ETag, Express would hash the file on every request.
-      response.set('ETag', `"${request.params.id}"`);
       response.type('image/jpeg').send(file);
     };
   }

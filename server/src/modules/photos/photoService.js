@@ -1,15 +1,12 @@
-import { DateTime } from 'luxon';
 import { createPhotoStorage } from '../../adapters/photoStorage.js';
 import { ApiError } from '../../errors.js';
+import { addDuration } from '../../utils/seoulTime.js';
 import { encodePhoto } from './photoEncoding.js';
 import * as photoQueries from './photoQueries.js';
+import { toPhoto } from './photoResources.js';
 
 /** How long a draft can refer to an upload. */
-const UPLOAD_LIFETIME = { days: 7 };
-
-function toPhoto({ id, width, height }) {
-  return { id, url: `/photos/${id}`, thumbnailUrl: `/photos/${id}/thumbnail`, width, height };
-}
+const UPLOAD_LIFETIME_DAYS = 7;
 
 /**
  * A photo's status moves from `uploaded` to `attached` to `detached`, after which it is deleted.
@@ -78,23 +75,14 @@ export function createPhotoService({ config, database, clock }) {
       return photos;
     },
 
-    /** Returns a Map with an ordered, possibly empty, Photo array for each of `ownerIds`. */
-    async getPhotosByOwnerId(ownerType, ownerIds, transaction = database) {
-      const photosByOwnerId = new Map(ownerIds.map((ownerId) => [ownerId, []]));
-      for (const row of await photoQueries.listOwnerPhotos(transaction, ownerType, ownerIds)) {
-        photosByOwnerId.get(row.ownerId).push(toPhoto(row));
-      }
-      return photosByOwnerId;
-    },
-
     async detachPhotos(transaction, ownerType, ownerIds) {
       await photoQueries.detachOwnerPhotos(transaction, ownerType, ownerIds);
     },
 
     /** Deletes the uploads that were never attached, and any detached photo that remains. */
     async deleteUnusedPhotos() {
-      const cutoffTime = DateTime.fromJSDate(clock.getCurrentTime()).minus(UPLOAD_LIFETIME);
-      await photoQueries.detachUploadsBefore(database, cutoffTime.toJSDate());
+      const cutoffTime = addDuration(clock.getCurrentTime(), { days: -UPLOAD_LIFETIME_DAYS });
+      await photoQueries.detachUploadsBefore(database, cutoffTime);
       await deleteDetachedPhotos();
     },
   };

@@ -1,11 +1,12 @@
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { addDuration } from '../../utils/seoulTime.js';
+import { toPhoto } from '../photos/photoResources.js';
 import * as feedQueries from './feedQueries.js';
 
 const POPULAR_PERIOD_DAYS = 7;
 
 /** The list operations of postService. The number of queries does not depend on `limit`. */
-export function createPostFeeds({ database, clock, photoService, campsiteService }) {
+export function createPostFeeds({ database, clock, campsiteService }) {
   async function getLatestPage(filters, cursor, limit) {
     const after = decodeCursor(cursor, ['integer']);
     const listRows = filters.query ? feedQueries.searchLatestPosts : feedQueries.listLatestPosts;
@@ -30,11 +31,9 @@ export function createPostFeeds({ database, clock, photoService, campsiteService
     const filters = { ...otherFilters, query: query?.trim() };
     const getPage = sort === 'popular' ? getPopularPage : getLatestPage;
     const { items: rows, nextCursor } = await getPage(filters, cursor, limit);
-    const postIds = rows.map((row) => row.id);
-    const photosByPostId = await photoService.getPhotosByOwnerId('post', postIds);
     const items = rows.map(({ score, sequenceNumber, ...summary }) => ({
       ...summary,
-      photos: photosByPostId.get(summary.id),
+      photos: summary.photos.map(toPhoto),
     }));
     return { items, nextCursor };
   }

@@ -1,15 +1,21 @@
+import {
+  createAuthorSubquery,
+  createCampsiteSubquery,
+  createPhotosSubquery,
+} from '../../database/subqueries.js';
 import { createSearchLexemes } from './postSearch.js';
 
 const EXCERPT_LENGTH = 140;
 
-/** The fields of a PostSummary except `photos`. The parameter is the viewer's id. */
+const CAMPSITE_AND_PHOTO_COLUMNS = `
+  ${createCampsiteSubquery('posts.campsite_id')} as campsite,
+  ${createPhotosSubquery('post', 'posts.id')} as photos`;
+
+/** The fields of a PostSummary. The parameter is the viewer's id. */
 const SUMMARY_COLUMNS = `
   posts.id, kind, topic, title, left(body, ${EXCERPT_LENGTH}) as excerpt, servings, cook_minutes,
   like_count, comment_count, hidden, created_at, edited_at,
-  (select json_build_object('id', id, 'nickname', nickname) from users
-    where id = posts.user_id and deleted_at is null) as author,
-  (select json_build_object('id', id, 'name', name) from campsites
-    where id = posts.campsite_id) as campsite,
+  ${createAuthorSubquery('posts.user_id')} as author, ${CAMPSITE_AND_PHOTO_COLUMNS},
   (select count(*) > 0 from post_likes
     where post_id = posts.id and user_id = ? and removed_at is null) as is_liked`;
 
@@ -60,7 +66,8 @@ export function listPostIds(database, conditions) {
 
 export function listPostsByIds(database, postIds) {
   return database('posts')
-    .select('id', 'userId', 'title', 'body', 'ingredients', 'hidden', 'createdAt', 'campsiteId')
+    .select('id', 'userId', 'title', 'body', 'ingredients', 'hidden')
+    .select(database.raw(CAMPSITE_AND_PHOTO_COLUMNS))
     .whereIn('id', postIds);
 }
 

@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors.js';
+import { toPhoto } from '../photos/photoResources.js';
 import { createPostFeeds } from './postFeeds.js';
 import * as postQueries from './postQueries.js';
 import { assertAuthor, hasSameContent, normalizePostContent } from './postRules.js';
@@ -7,18 +8,17 @@ function createNotFoundError(postId) {
   return new ApiError('post_not_found', `No visible post has id ${postId}`);
 }
 
-function toModerationTarget(row, photos) {
+function toModerationTarget(row) {
   return {
-    id: row.id,
     authorId: row.userId,
-    title: row.title,
-    text: [...(row.ingredients ?? []), row.body].join('\n'),
-    photos,
-    isHidden: row.hidden,
-    createdAt: row.createdAt,
-    campsiteId: row.campsiteId,
-    postId: row.id,
-    context: [],
+    content: {
+      text: [...(row.ingredients ?? []), row.body].join('\n'),
+      photos: row.photos.map(toPhoto),
+      isHidden: row.hidden,
+      campsite: row.campsite,
+      post: { id: row.id, title: row.title, isHidden: row.hidden },
+      context: [],
+    },
   };
 }
 
@@ -28,8 +28,7 @@ export function createPostService(services) {
   async function getPost(postId, viewerId, transaction = database) {
     const post = await postQueries.findReadablePost(transaction, postId, viewerId);
     if (!post) throw createNotFoundError(postId);
-    const photosByPostId = await photoService.getPhotosByOwnerId('post', [postId], transaction);
-    return { ...post, photos: photosByPostId.get(postId) };
+    return { ...post, photos: post.photos.map(toPhoto) };
   }
 
   /** Every write to a post, its likes or its comments takes the post's row lock first. */
@@ -135,10 +134,7 @@ export function createPostService(services) {
     /** Returns a Map with an entry for each existing post, hidden or not. */
     async getModerationTargets(postIds, transaction = database) {
       const rows = await postQueries.listPostsByIds(transaction, postIds);
-      const photosByPostId = await photoService.getPhotosByOwnerId('post', postIds, transaction);
-      return new Map(
-        rows.map((row) => [row.id, toModerationTarget(row, photosByPostId.get(row.id))]),
-      );
+      return new Map(rows.map((row) => [row.id, toModerationTarget(row)]));
     },
 
     async setHidden(transaction, postId, isHidden) {

@@ -1,4 +1,22 @@
 import { acquireTransactionLock } from '../../database/locks.js';
+import { createAuthorSubquery } from '../../database/subqueries.js';
+
+const REPORTED_AUTHOR_SUBQUERY = `(
+  select json_build_object(
+    'id', id, 'nickname', nickname, 'role', role, 'isSuspended', suspended_at is not null,
+    'hiddenContentCount',
+    (select count(*) from report_cases where author_id = users.id and status = 'hidden'))
+  from users where id = report_cases.author_id and deleted_at is null)`;
+
+/** Most frequent first. A case that was reopened counts only its new reports. */
+const REASONS_SUBQUERY = `(
+  select coalesce(json_agg(
+    json_build_object('reason', reason, 'reportCount', count) order by count desc, reason), '[]')
+  from (
+    select reason, count(*) from reports
+    where case_id = report_cases.id and (reports.status = 'open' or report_cases.status <> 'open')
+    group by reason
+  ) as reason_counts)`;
 
 /** Serializes the reports and reviews of one target until the transaction ends. */
 export function lockTarget(transaction, targetId) {
@@ -22,6 +40,11 @@ export async function updateCase(database, caseId, changes) {
 export function listCases(database, { status, sortKey, limit }) {
   const [order, operator] = status === 'open' ? ['asc', '>'] : ['desc', '<'];
   const query = database('reportCases')
+    .select('id', 'targetType', 'targetId', 'status', 'statusChangedAt', {
+      moderator: database.raw(createAuthorSubquery('report_cases.moderator_id')),
+      author: database.raw(REPORTED_AUTHOR_SUBQUERY),
+      reasons: database.raw(REASONS_SUBQUERY),
+    })
     .where({ status })
     .orderBy('statusChangedAt', order)
     .orderBy('id', order)
@@ -32,19 +55,6 @@ export function listCases(database, { status, sortKey, limit }) {
 export async function countOpenCases(database) {
   const [{ count }] = await database('reportCases').where({ status: 'open' }).count();
   return count;
-}
-
-export function listReportedAuthors(database, userIds) {
-  const hiddenContentCount = database('reportCases')
-    .count()
-    .where({ authorId: database.ref('users.id'), status: 'hidden' });
-  return database('users')
-    .select('id', 'nickname', 'role', {
-      isSuspended: database.raw('suspended_at is not null'),
-      hiddenContentCount,
-    })
-    .whereRaw('id = any(?)', [userIds])
-    .where({ deletedAt: null });
 }
 
 /** Returns the reporter's open report in the case, or else a resolved one. */
@@ -71,16 +81,4 @@ export async function countOpenReporters(database, caseId) {
     .where({ caseId, status: 'open', 'users.deletedAt': null })
     .countDistinct('reporterId');
   return count;
-}
-
-/** Counts the reports that match `conditions` by case and reason, most frequent first. */
-export function listReasonCounts(database, caseIds, conditions) {
-  return database('reports')
-    .select('caseId', 'reason')
-    .count({ reportCount: '*' })
-    .whereRaw('case_id = any(?)', [caseIds])
-    .where(conditions)
-    .groupBy('caseId', 'reason')
-    .orderBy('reportCount', 'desc')
-    .orderBy('reason');
 }

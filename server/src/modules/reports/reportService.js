@@ -1,12 +1,24 @@
+import { sumBy } from 'lodash-es';
+import { createPage, decodeCursor } from '../../database/pagination.js';
 import { ApiError } from '../../errors.js';
 import { normalizeRequiredText } from '../../utils/text.js';
-import { createReportCaseList } from './reportCaseList.js';
 import * as reportQueries from './reportQueries.js';
 import { canRepeatReport, getReviewedStatus, shouldAutoHide } from './reportRules.js';
 import { createReportTargets } from './reportTargets.js';
 
+const MAX_REASON_COUNT = 10;
+
 function toReport({ id, reporterId, reason, status }, { targetType, targetId }) {
   return { id, targetType, targetId, reporterId, reason, status };
+}
+
+function toReportCase(row, target) {
+  return {
+    ...row,
+    content: target?.content ?? null,
+    reportCount: sumBy(row.reasons, 'reportCount'),
+    reasons: row.reasons.slice(0, MAX_REASON_COUNT),
+  };
 }
 
 /** A case groups the reports of one target and holds the outcome of their review. */
@@ -14,7 +26,7 @@ export function createReportService(services) {
   const { database, clock } = services;
   const reportTargets = createReportTargets(services);
 
-  async function findOrCreateCase(transaction, targetType, { id: targetId, authorId }) {
+  async function findOrCreateCase(transaction, { targetType, targetId, authorId }) {
     return (
       (await reportQueries.findCase(transaction, { targetType, targetId })) ??
       reportQueries.insertCase(transaction, {
@@ -55,7 +67,14 @@ export function createReportService(services) {
   }
 
   return {
-    listCases: createReportCaseList(services, reportTargets),
+    async listCases({ status, cursor, limit }) {
+      const sortKey = decodeCursor(cursor, ['timestamp', 'id']);
+      const rows = await reportQueries.listCases(database, { status, sortKey, limit: limit + 1 });
+      const page = createPage(rows, limit, (row) => [row.statusChangedAt, row.id]);
+      const targetsById = await reportTargets.getTargetsById(database, page.items);
+      const items = page.items.map((row) => toReportCase(row, targetsById.get(row.targetId)));
+      return { ...page, items };
+    },
 
     countOpenCases() {
       return reportQueries.countOpenCases(database);
@@ -68,12 +87,12 @@ export function createReportService(services) {
     createReport(reporterId, { targetType, targetId, reason }) {
       return database.transaction(async (transaction) => {
         await reportQueries.lockTarget(transaction, targetId);
-        const target = await reportTargets.getTarget(transaction, { targetType, targetId });
-        if (target.authorId === reporterId) {
+        const { authorId } = await reportTargets.getTarget(transaction, { targetType, targetId });
+        if (authorId === reporterId) {
           throw new ApiError('forbidden', `Target ${targetId} was written by the reporter`);
         }
 
-        const reportCase = await findOrCreateCase(transaction, targetType, target);
+        const reportCase = await findOrCreateCase(transaction, { targetType, targetId, authorId });
         const caseId = reportCase.id;
         const earlierReport = await reportQueries.findReport(transaction, { caseId, reporterId });
         if (earlierReport && !canRepeatReport(reportCase, earlierReport)) {

@@ -11,7 +11,10 @@ const NOT_FOUND_CODES = {
 export function createReportTargets({ postService, commentService, chatService }) {
   const contentServices = { post: postService, comment: commentService, chat: chatService };
 
-  /** Returns a Map that includes hidden targets. Deleted targets have no entry. */
+  /**
+   * Returns a Map of `{ authorId, content }`, where `content` is the contract's ReportedContent.
+   * It includes hidden targets. Deleted targets have no entry.
+   */
   async function getTargetsById(transaction, references) {
     const targetMaps = await Promise.all(
       map(groupBy(references, 'targetType'), (group, targetType) =>
@@ -38,7 +41,7 @@ export function createReportTargets({ postService, commentService, chatService }
     /** Does nothing when the target is deleted or already in that state. */
     async setTargetHidden(transaction, { targetType, targetId }, isHidden) {
       const target = await findTarget(transaction, { targetType, targetId });
-      if (!target || target.isHidden === isHidden) return;
+      if (!target || target.content.isHidden === isHidden) return;
       await contentServices[targetType].setHidden(transaction, targetId, isHidden);
     },
   };

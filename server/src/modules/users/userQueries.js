@@ -18,13 +18,6 @@ export function findUserByNickname(database, nickname) {
     .first();
 }
 
-export function listAuthors(database, userIds) {
-  return database('users')
-    .select('id', 'nickname')
-    .whereIn('id', userIds)
-    .where({ deletedAt: null });
-}
-
 export async function updateUser(database, userId, changes) {
   const [row] = await database('users').where({ id: userId }).update(changes).returning('*');
   return row;

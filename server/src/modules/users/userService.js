@@ -1,21 +1,7 @@
-import { compact, uniq } from 'lodash-es';
 import { ApiError } from '../../errors.js';
 import { normalizeNickname } from './nicknameRules.js';
 import * as userQueries from './userQueries.js';
-
-function toUser(row) {
-  return {
-    id: row.id,
-    nickname: row.nickname,
-    role: row.role,
-    hasAcceptedRules: row.rulesAcceptedAt !== null,
-    isSuspended: row.suspendedAt !== null,
-    vacancyAlertsOn: row.vacancyAlertsOn,
-    openingAlertsOn: row.openingAlertsOn,
-    nightAlertsOn: row.nightAlertsOn,
-    createdAt: row.createdAt,
-  };
-}
+import { toUser } from './userResources.js';
 
 export function createUserService({ database, clock }) {
   return {
@@ -33,12 +19,6 @@ export function createUserService({ database, clock }) {
     async findUserByNickname(nickname) {
       const row = await userQueries.findUserByNickname(database, nickname.normalize('NFC'));
       return row ? toUser(row) : null;
-    },
-
-    /** Returns a Map of `{ id, nickname }`. Deleted users and null ids have no entry. */
-    async getAuthorsById(userIds, transaction = database) {
-      const authors = await userQueries.listAuthors(transaction, uniq(compact(userIds)));
-      return new Map(authors.map((author) => [author.id, author]));
     },
 
     async updateProfile(userId, { nickname, hasAcceptedRules, ...alertSettings }) {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WINDY_REQUEST_TIMEOUT_MS } from '../../adapters/windyClient.js';
 import { addDuration } from '../../utils/seoulTime.js';
+import { createSingleFlight } from '../../utils/singleFlight.js';
 import { HOUR_MS } from './forecastConversion.js';
 import * as forecastQueries from './forecastQueries.js';
 
@@ -17,7 +18,7 @@ const RETENTION_DAY_COUNT = 10;
  * row value and not a lock, so no database connection is held during that call.
  */
 export function createForecastCache({ database, clock, logger, requestBudget, fetchSteps }) {
-  const pendingRefreshes = new Map();
+  const shareCall = createSingleFlight();
 
   // The absolute difference keeps a row from staying valid after the clock is set back.
   const isRecent = (time, maxAgeMs) =>
@@ -68,15 +69,9 @@ export function createForecastCache({ database, clock, logger, requestBudget, fe
     const row = await forecastQueries.findForecast(database, point);
     if (isRecent(row?.fetchedAt, MAX_FRESH_AGE_MS)) return row;
 
-    const pointKey = `${point.lat},${point.lng}`;
-    if (!pendingRefreshes.has(pointKey)) {
-      const refresh = refreshRow(point, row?.refreshStartedAt ?? null, clientKey);
-      pendingRefreshes.set(
-        pointKey,
-        refresh.finally(() => pendingRefreshes.delete(pointKey)),
-      );
-    }
-    return pendingRefreshes.get(pointKey);
+    return shareCall(`${point.lat},${point.lng}`, () =>
+      refreshRow(point, row?.refreshStartedAt ?? null, clientKey),
+    );
   }
 
   return {

@@ -1,17 +1,27 @@
 import { toWindyPoint } from '../../adapters/windyClient.js';
 import { ApiError } from '../../errors.js';
+import { createAsyncCache } from '../../utils/asyncCache.js';
 import { createForecastCache } from './forecastCache.js';
-import { createDailyForecasts, createHourlyForecasts } from './forecastConversion.js';
+import { createDailyForecasts, createHourlyForecasts, HOUR_MS } from './forecastConversion.js';
 import { createRequestBudget } from './requestBudget.js';
 import { parseWindyResponse } from './windyResponse.js';
 
 const FORECAST_HOUR_COUNT = 72;
 const OUTLOOK_DAY_COUNT = 7;
+const MAX_CACHED_CONVERSION_COUNT = 1000;
+
+function convertSteps(steps, currentTime) {
+  return {
+    hourlyForecasts: createHourlyForecasts(steps, currentTime, FORECAST_HOUR_COUNT),
+    dailyForecasts: createDailyForecasts(steps, currentTime, OUTLOOK_DAY_COUNT),
+  };
+}
 
 export function createWeatherService(services) {
   const { database, clock, logger, windyClient, campsiteService } = services;
   const requestBudget = createRequestBudget(services);
   const forecastCache = createForecastCache({ database, clock, logger, requestBudget, fetchSteps });
+  const conversionCache = createAsyncCache({ max: MAX_CACHED_CONVERSION_COUNT });
 
   async function fetchSteps(point) {
     return parseWindyResponse(await windyClient.fetchPointForecast(point));
@@ -20,18 +30,24 @@ export function createWeatherService(services) {
   return {
     /** A Windy request that this call causes counts against the budget of `clientKey`. */
     async getForecast(campsiteId, clientKey) {
-      const campsite = await campsiteService.getCampsite(campsiteId);
-      const entry = await forecastCache.getEntry(toWindyPoint(campsite), clientKey);
+      const point = toWindyPoint(await campsiteService.getCampsite(campsiteId));
+      const entry = await forecastCache.getEntry(point, clientKey);
       const currentTime = clock.getCurrentTime();
       if (!entry || entry.steps.at(-1).timeMs <= currentTime) {
         throw new ApiError('weather_unavailable', `No forecast covers campsite ${campsiteId}`);
       }
-      return {
-        hourlyForecasts: createHourlyForecasts(entry.steps, currentTime, FORECAST_HOUR_COUNT),
-        dailyForecasts: createDailyForecasts(entry.steps, currentTime, OUTLOOK_DAY_COUNT),
-        fetchedAt: entry.fetchedAt,
-        isStale: entry.isStale,
-      };
+
+      const { steps, fetchedAt, isStale } = entry;
+      const keyParts = [
+        point.lat,
+        point.lng,
+        fetchedAt.getTime(),
+        Math.floor(currentTime / HOUR_MS),
+      ];
+      const forecasts = await conversionCache.getValue(keyParts.join('/'), () =>
+        convertSteps(steps, currentTime),
+      );
+      return { ...forecasts, fetchedAt, isStale };
     },
 
     /**

@@ -1,5 +1,3 @@
-import { times } from 'lodash-es';
-
 /** Finer steps are invisible, and shorten the runs of equal pixels that PNG compresses. */
 const PALETTE_STEPS_PER_UNIT = { wind: 8, rain: 40 };
 
@@ -36,7 +34,9 @@ function interpolateStops(stops, value) {
 function createPalette(stops, stepsPerUnit) {
   const [maxValue] = stops.at(-1);
   const maxIndex = maxValue * stepsPerUnit;
-  const colors = times(maxIndex + 1, (index) => interpolateStops(stops, index / stepsPerUnit));
+  const colors = Array.from({ length: maxIndex + 1 }, (_value, index) =>
+    interpolateStops(stops, index / stepsPerUnit),
+  );
   return (value) => colors[Math.min(Math.max(Math.round(value * stepsPerUnit), 0), maxIndex)];
 }
 

@@ -1,7 +1,7 @@
 import { round } from 'lodash-es';
 import { ApiError } from '../../errors.js';
 import { createAsyncCache } from '../../utils/asyncCache.js';
-import { encodeJson } from './encodedJson.js';
+import { encodeJson } from '../../utils/encodedJson.js';
 import { MAP_LAYERS } from './mapLayers.js';
 import {
   listMatchingIndexes,

@@ -22,9 +22,9 @@ export function createTileProvider({ database, gridReader }) {
   return {
     /**
      * Returns `{ png, isImmutable }`. A client that has not seen the latest refresh yet gets the
-     * current tile instead of a gap. A render counts against the limit of `clientAddress`.
+     * current tile instead of a gap. A render counts against the limit of `clientKey`.
      */
-    async getTile({ version: requestedVersion, layer, epochHour, ...tile }, clientAddress) {
+    async getTile({ version: requestedVersion, layer, epochHour, ...tile }, clientKey) {
       assertTileExists(tile);
       if (!isTileInBounds(tile, GRID_BOUNDS)) {
         return { png: await renderEmptyTile(), isImmutable: true };
@@ -36,7 +36,7 @@ export function createTileProvider({ database, gridReader }) {
 
       const { version } = await gridReader.getGridVersion();
       const png = await tileCache.getValue(`${version}/${tilePath}`, async () => {
-        await renderLimiter.consumePoint(clientAddress);
+        await renderLimiter.consumePoint(clientKey);
         return renderTile(await gridReader.getFields(version, epochHour), layer, tile);
       });
       return { png, isImmutable: version === requestedVersion };

@@ -1,5 +1,6 @@
 import { Router } from 'express';
-import { sendEncodedJson } from './encodedJson.js';
+import { getClientKey } from '../../utils/clientKey.js';
+import { sendEncodedJson } from '../../utils/encodedJson.js';
 
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=86400, immutable';
 
@@ -9,10 +10,9 @@ export function createWeatherMapRouter({ weatherMapService }) {
   router.get('/map/tiles/:version/:layer/:epochHour/:z/:x/:y.png', async (request, response) => {
     // Unlike request.params, pathParams holds the integers that the validator parsed.
     const { pathParams } = request.openapi;
-    const { png, isImmutable } = await weatherMapService.getTile(pathParams, request.ip);
-    response.set('Cache-Control', isImmutable ? IMMUTABLE_CACHE_CONTROL : 'no-store');
-    // send() would hash every tile for an ETag, which an immutable URL does not need.
-    response.type('png').set('Content-Length', png.length).end(png);
+    const { png, isImmutable } = await weatherMapService.getTile(pathParams, getClientKey(request));
+    if (isImmutable) response.set('Cache-Control', IMMUTABLE_CACHE_CONTROL);
+    response.type('png').send(png);
   });
 
   router.get('/map/forecast', async (_request, response) => {

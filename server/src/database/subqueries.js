@@ -1,0 +1,21 @@
+// Each function returns the SQL of a scalar subquery that embeds a related resource in a row as
+// JSON, which saves a list one round trip. Its argument is a table-qualified column, never input.
+
+/** Selects the Author `{ id, nickname }`, or null for a deleted user. */
+export function createAuthorSubquery(userIdColumn) {
+  return `(select json_build_object('id', id, 'nickname', nickname) from users
+    where id = ${userIdColumn} and deleted_at is null)`;
+}
+
+/** Selects `{ id, name }`, or null when `campsiteIdColumn` is null. */
+export function createCampsiteSubquery(campsiteIdColumn) {
+  return `(select json_build_object('id', id, 'name', name) from campsites
+    where id = ${campsiteIdColumn})`;
+}
+
+/** Selects the owner's photos in order, as the `{ id, width, height }` that toPhoto takes. */
+export function createPhotosSubquery(ownerType, ownerIdColumn) {
+  return `(select coalesce(
+      json_agg(json_build_object('id', id, 'width', width, 'height', height) order by position), '[]')
+    from photos where owner_type = '${ownerType}' and owner_id = ${ownerIdColumn})`;
+}

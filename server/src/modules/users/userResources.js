@@ -1,0 +1,13 @@
+export function toUser(row) {
+  return {
+    id: row.id,
+    nickname: row.nickname,
+    role: row.role,
+    hasAcceptedRules: row.rulesAcceptedAt !== null,
+    isSuspended: row.suspendedAt !== null,
+    vacancyAlertsOn: row.vacancyAlertsOn,
+    openingAlertsOn: row.openingAlertsOn,
+    nightAlertsOn: row.nightAlertsOn,
+    createdAt: row.createdAt,
+  };
+}
