@@ -9,6 +9,7 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import InboxItemCard, { IMAGE_SIZE } from '../components/inbox/InboxItemCard';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useErrorSnackbar } from '../hooks/useErrorSnackbar';
+import { useLiveMemberQueryOptions } from '../hooks/useLiveMemberQueryOptions';
 import { useMember } from '../hooks/useMember';
 import { useUnreadInboxCount } from '../hooks/useUnreadInboxCount';
 import {
@@ -28,9 +29,9 @@ export default function InboxScreen({ navigation }) {
   const [markItemRead] = useMarkInboxItemReadMutation();
   const [markAllRead, { isLoading: isMarkingAllRead }] = useMarkInboxReadMutation();
   const query = useListInboxItemsInfiniteQuery(undefined, {
+    ...useLiveMemberQueryOptions(),
+    // Skipping while another screen is on top would discard the scroll position.
     skip: !member,
-    refetchOnMountOrArgChange: true,
-    refetchOnFocus: true,
   });
 
   function openItem(item) {

@@ -167,6 +167,15 @@ describe('inbox', () => {
     expect(listRequests('get', '/posts/post-1')).toHaveLength(1);
   });
 
+  test('shows an item that arrives while it is open', async () => {
+    const commentItem = { ...replyItem, id: 'item-3', details: { excerpt: 'Rock pegs work too.' } };
+    mockServer.onGet('/inbox').reply(200, createPage([commentItem, vacancyItem, replyItem]));
+
+    await advanceTime(61_000);
+
+    expect(screen.getByText('Rock pegs work too.')).toBeOnTheScreen();
+  });
+
   test('marks everything as read', async () => {
     mockServer.onGet('/inbox/unread-count').reply(200, { unreadCount: 0 });
 
