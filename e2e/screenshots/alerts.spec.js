@@ -134,10 +134,12 @@ test('opening alert', async ({ page, t, createMember, captureScreenshot }) => {
   await createMember({ nickname: 'alerts_opening', page });
   await page.goto(`/campsites/${CLOUD_RIDGE_ID}`);
   await pressButton(page, t('alerts.opening.setLabel'));
+  await expect(page.getByText(t('alerts.opening.submit'))).toBeInViewport({ ratio: 1 });
   await captureScreenshot('alerts-opening-sheet');
 
   await pressButton(page, t('alerts.opening.submit'));
   await expect(page.getByLabel(t('alerts.opening.cancelLabel'))).toBeVisible();
+  await expect(page.getByText(t('alerts.opening.submit'))).toBeHidden();
   await captureScreenshot('alerts-opening-set');
 });
 
@@ -153,6 +155,7 @@ test('opening at night', async ({ page, api, t, createMember, captureScreenshot 
   await setPushPermission(page, 'granted');
   await page.goto(`/campsites/${CLOUD_RIDGE_ID}`);
   await pressButton(page, t('alerts.opening.setLabel'));
+  await expect(page.getByText(t('alerts.opening.submit'))).toBeInViewport({ ratio: 1 });
   await captureScreenshot('alerts-opening-night');
 });
 

@@ -47,6 +47,12 @@ export default function OpeningAlertSheet({ campsite, currentTime, isOpen, onClo
       isOpen={isOpen && Boolean(member)}
       onClose={closeSheet}
       title={t('alerts.opening.title')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label={t('alerts.opening.submit')} isLoading={isLoading} onPress={saveAlert} />
+        </>
+      }
     >
       <AppText color={colors.secondaryText}>
         {t('alerts.opening.description', { name: campsite.name })}
@@ -74,8 +80,6 @@ export default function OpeningAlertSheet({ campsite, currentTime, isOpen, onClo
         />
       )}
       <NotificationsOffNotice kind="opening" />
-      <ErrorNotice error={error} />
-      <Button label={t('alerts.opening.submit')} isLoading={isLoading} onPress={saveAlert} />
     </Sheet>
   );
 }
