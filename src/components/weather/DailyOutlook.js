@@ -8,7 +8,6 @@ import TableHeader from './TableHeader';
 
 export default function DailyOutlook({ dailyForecasts }) {
   const { t } = useTranslation();
-  const { date, gust, rain, temperature } = outlookColumnStyles;
   const temperatureAxis = {
     minTempC: getMinValue(dailyForecasts, 'minTempC'),
     maxTempC: getMaxValue(dailyForecasts, 'maxTempC'),
@@ -18,18 +17,7 @@ export default function DailyOutlook({ dailyForecasts }) {
     <>
       <SectionHeader title={t('weather.outlook', { dayCount: dailyForecasts.length })} />
       <Card style={styles.card}>
-        <TableHeader
-          columns={[
-            { label: t('weather.day'), style: date },
-            { label: t('weather.gusts'), unit: t('weather.units.speed'), style: gust },
-            { label: t('weather.rain'), unit: t('weather.units.precipitation'), style: rain },
-            {
-              label: t('weather.temperature'),
-              unit: t('weather.units.temperature'),
-              style: temperature,
-            },
-          ]}
-        />
+        <TableHeader columnStyles={outlookColumnStyles} />
         <View role="list">
           {dailyForecasts.map((day) => (
             <OutlookRow key={day.date} day={day} temperatureAxis={temperatureAxis} />

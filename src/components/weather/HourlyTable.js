@@ -28,23 +28,10 @@ export default function HourlyTable({ hours, selectedHour, firstDayHour }) {
         hours.indexOf(selectedHour) - ROW_COUNT_BEFORE_SELECTION,
         COLLAPSED_ROW_COUNT,
       );
-  const { time, wind, gust, rain, temperature } = hourlyColumnStyles;
 
   return (
     <View>
-      <TableHeader
-        columns={[
-          { label: t('weather.time'), style: time },
-          { label: t('weather.wind'), unit: t('weather.units.speed'), style: wind },
-          { label: t('weather.gusts'), unit: t('weather.units.speed'), style: gust },
-          { label: t('weather.rain'), unit: t('weather.units.precipitation'), style: rain },
-          {
-            label: t('weather.temperature'),
-            unit: t('weather.units.temperature'),
-            style: temperature,
-          },
-        ]}
-      />
+      <TableHeader columnStyles={hourlyColumnStyles} />
       <View role="list">
         {visibleHours.map((hour) => (
           <HourlyRow key={hour.time} hour={hour} isSelected={hour === selectedHour} />
