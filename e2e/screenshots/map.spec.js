@@ -43,6 +43,8 @@ test('layers and timeline', async ({ page, t, captureMap }) => {
   await page.getByRole('tab', { name: t('weather.gusts') }).click();
   await dragSlider(page, 0.45);
   await captureMap('gusts');
+  await page.getByRole('button', { name: t('map.attribution.mapbox') }).click();
+  await captureMap('sources');
 });
 
 test('filters', async ({ page, t, captureMap }) => {

@@ -53,7 +53,10 @@ export function useMapMarkers({ filters, layer, forecast, epochHour }) {
     return filterMarkers(calmMarkers, filters);
   }, [allMarkers, filters, isWeatherFiltered, markerMatches]);
   const isComplete = Boolean(listQuery.data) && (!isWeatherFiltered || Boolean(markerMatches));
-  const failedQuery = [listQuery, matchesQuery].find((query) => query.isError);
+  // A failed refetch keeps its data, which stays usable unless the catalogue has changed.
+  const failedQuery = [listQuery, matchesQuery].find(
+    ({ isError, currentData }) => isError && (!currentData || isListOutdated),
+  );
 
   return {
     markers,

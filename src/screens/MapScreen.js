@@ -41,7 +41,7 @@ export default function MapScreen() {
   const mapItems = useMapItems(mapMarkers.markers, camera);
 
   const isCalmWeatherOnly = Boolean(forecast && filters.isCalmWeatherOnly);
-  const filterCount = countActiveFilters(filters) + (isCalmWeatherOnly ? 1 : 0);
+  const filterCount = countActiveFilters({ ...filters, isCalmWeatherOnly });
 
   return (
     <Screen edges={[]}>
@@ -122,7 +122,7 @@ export default function MapScreen() {
 
 const styles = StyleSheet.create({
   statusBarShade: { pointerEvents: 'none' },
-  controls: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  controls: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   offlineBanner: { marginHorizontal: 0, marginBottom: 0 },
 });

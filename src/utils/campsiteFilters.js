@@ -30,9 +30,10 @@ export function toggleFilterValue(filters, group, value) {
   return { ...filters, region: filters.region === value ? null : value };
 }
 
+/** Includes `isCalmWeatherOnly`, which only the map sets. */
 export function countActiveFilters(filters) {
   const selectedValues = FILTER_GROUPS.flatMap((group) => getSelectedValues(filters, group));
-  return selectedValues.length + (filters.isOutdoor ? 1 : 0);
+  return [...selectedValues, filters.isOutdoor, filters.isCalmWeatherOnly].filter(Boolean).length;
 }
 
 export function getAttributeLabel(group, value) {

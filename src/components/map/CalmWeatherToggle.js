@@ -15,13 +15,12 @@ import { mapStyles } from './mapStyles';
 /** The "Calm and dry" filter. While it is on, it shows its day, its result and its thresholds. */
 export default function CalmWeatherToggle({ isOn, onChange, epochHour, matchCount }) {
   const { t } = useTranslation();
-  const dayName = formatDayName(getHourStartMs(epochHour), useCurrentTime(), 'weekdayDay');
+  const dayName = formatDayName(getHourStartMs(epochHour), useCurrentTime(), 'weekday');
   const color = isOn ? colors.accentBright : colors.text;
-  const title = joinLabels([
-    t('map.calmWeather.title'),
-    isOn && dayName,
-    isOn && matchCount !== undefined && t('map.calmWeather.matchCount', { count: matchCount }),
-  ]);
+  const filterName =
+    isOn && matchCount !== undefined
+      ? t('map.calmWeather.titleWithCount', { matchCount })
+      : t('map.calmWeather.title');
 
   return (
     <ScalePressable
@@ -36,7 +35,7 @@ export default function CalmWeatherToggle({ isOn, onChange, epochHour, matchCoun
         <Icon name={isOn ? 'checkmark-circle' : 'sunny-outline'} size={17} color={color} />
         <View style={layout.shrink}>
           <AppText variant="label" color={color}>
-            {title}
+            {joinLabels([filterName, isOn && dayName])}
           </AppText>
           {isOn && (
             <AppText variant="badge" weight="medium">
@@ -52,7 +51,6 @@ export default function CalmWeatherToggle({ isOn, onChange, epochHour, matchCoun
 const styles = StyleSheet.create({
   touchTarget: {
     flexShrink: 1,
-
     marginVertical: -spacing.xs,
     paddingVertical: spacing.xs,
   },

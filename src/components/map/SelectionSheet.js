@@ -56,7 +56,7 @@ export default function SelectionSheet({ campsiteIds, onClose }) {
           ) : (
             <ColocatedCampsites campsiteIds={displayedIds} onClose={onClose} />
           )}
-          <MapAttribution hasWeather style={styles.attribution} />
+          <MapAttribution style={styles.attribution} />
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -65,5 +65,5 @@ export default function SelectionSheet({ campsiteIds, onClose }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  attribution: { marginTop: -spacing.sm },
+  attribution: { alignSelf: 'center', marginTop: -spacing.md },
 });

@@ -6,6 +6,8 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../utils/mapRegions';
 const BASE_URL_TEMPLATE = `${MAPBOX_API_URL}/styles/v1/mapbox/dark-v11/tiles/256/{z}/{x}/{y}@2x?access_token=${MAPBOX_ACCESS_TOKEN}`;
 /** Both layers have tiles of 256 points at twice the density. */
 const TILE_PIXEL_SIZE = 512;
+/** Keeps Apple's Legal link beside its logo, clear of MapAttribution. A zero inset is ignored. */
+const LEGAL_LABEL_INSETS = { top: 0, right: 0, bottom: 12, left: 62 };
 
 /** Mapbox tiles in place of the platform's map. `overlay` is `{ version, layer, epochHour }`. */
 export default function TiledMap({ overlay, children, ...mapProps }) {
@@ -23,6 +25,7 @@ export default function TiledMap({ overlay, children, ...mapProps }) {
       pitchEnabled={false}
       moveOnMarkerPress={false}
       toolbarEnabled={false}
+      legalLabelInsets={LEGAL_LABEL_INSETS}
       style={StyleSheet.absoluteFill}
       {...mapProps}
     >

@@ -16,48 +16,50 @@ export default function TimelinePanel({ timeline, layer }) {
   const { forecast, error, isFetching, refetch } = timeline;
 
   return (
-    <View style={[mapStyles.floatingPanel, styles.panel]}>
-      {forecast && (
-        <>
-          <TimelineControls timeline={timeline} />
-          <MapLegend layer={layer} />
-        </>
-      )}
-      {!forecast && error && (
-        <Notice
-          role="alert"
-          icon="cloud-offline-outline"
-          title={t('weather.unavailable.title')}
-          message={t('weather.unavailable.failed')}
-          action={{ label: t('common.retry'), isLoading: isFetching, onPress: () => refetch() }}
-          style={styles.notice}
-        />
-      )}
-      {!forecast && !error && (
-        <Skeleton style={styles.skeleton}>
-          <View style={layout.row}>
-            <SkeletonBlock width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE} radius={radii.button} />
-            <View style={[layout.fill, layout.stack]}>
-              <SkeletonBlock width="45%" height={16} />
-              <SkeletonBlock height={6} />
+    <View style={mapStyles.touchTransparent}>
+      <View style={[mapStyles.floatingPanel, styles.panel]}>
+        {forecast && (
+          <>
+            <TimelineControls timeline={timeline} />
+            <MapLegend layer={layer} />
+          </>
+        )}
+        {!forecast && error && (
+          <Notice
+            role="alert"
+            icon="cloud-offline-outline"
+            title={t('weather.unavailable.title')}
+            message={t('weather.unavailable.failed')}
+            action={{ label: t('common.retry'), isLoading: isFetching, onPress: () => refetch() }}
+            style={styles.notice}
+          />
+        )}
+        {!forecast && !error && (
+          <Skeleton style={styles.skeleton}>
+            <View style={layout.row}>
+              <SkeletonBlock width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE} radius={radii.button} />
+              <View style={[layout.fill, layout.stack]}>
+                <SkeletonBlock width="45%" height={16} />
+                <SkeletonBlock height={6} />
+              </View>
             </View>
-          </View>
-          <SkeletonBlock height={18} />
-        </Skeleton>
-      )}
-      <MapAttribution hasWeather={Boolean(forecast)} fetchedAt={forecast?.fetchedAt} />
+            <SkeletonBlock height={18} />
+          </Skeleton>
+        )}
+      </View>
+      <MapAttribution style={styles.attribution} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: 14 },
+  panel: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  // The native map draws Google's or Apple's logo in its bottom left corner, which must stay visible.
+  attribution: { alignSelf: 'flex-end' },
   notice: {
-    marginLeft: -14,
-    marginRight: -spacing.sm,
-    marginVertical: spacing.xs,
+    margin: -spacing.sm,
     borderWidth: 0,
     backgroundColor: 'transparent',
   },
-  skeleton: { paddingVertical: spacing.md },
+  skeleton: { paddingVertical: spacing.xs },
 });

@@ -29,7 +29,7 @@ export default function TodayWeatherSummary({ campsiteId }) {
             icon={<WindArrow windDirection={windDirection} />}
           />
           <WeatherTile
-            label={t('weather.gusts')}
+            label={t('weather.gustsNow')}
             value={formatWindSpeed(windGust)}
             unit={t('weather.units.speed')}
             color={getGustTextColor(windGust)}

@@ -9,8 +9,8 @@ import ScalePressable from '../common/ScalePressable';
 
 export const WINDY_URL = 'https://www.windy.com';
 
-/** The link and the sentence that Windy's terms require, with the time of the data when given. */
-export default function WindyAttribution({ fetchedAt, style }) {
+/** The link and the sentence that Windy's terms require, with the time of the data. */
+export default function WindyAttribution({ fetchedAt }) {
   const { t } = useTranslation();
   const openWebPage = useOpenWebPage();
   const currentTime = useCurrentTime();
@@ -20,14 +20,13 @@ export default function WindyAttribution({ fetchedAt, style }) {
       role="link"
       pressedScale={0.98}
       onPress={() => openWebPage(WINDY_URL)}
-      style={[styles.link, style]}
+      style={styles.link}
     >
       <AppText variant="caption" color={colors.secondaryText}>
         <AppText variant="caption" weight="bold">
           {t('weather.attribution.source')}
         </AppText>
-        {Boolean(fetchedAt) &&
-          ` · ${t('weather.attribution.updated', { time: formatTimestamp(fetchedAt, currentTime) })}`}
+        {` · ${t('weather.attribution.updated', { time: formatTimestamp(fetchedAt, currentTime) })}`}
       </AppText>
       <AppText variant="badge" weight="medium" color={colors.secondaryText}>
         {t('weather.attribution.notice')}
