@@ -1,11 +1,16 @@
+import { MIRROR_LAKE_ID } from '../support/campsites';
 import { expect, test } from '../support/fixtures';
 
-const campsiteId = '00000000-0000-4000-8000-000000000002';
 const checkIn = '2027-08-23';
 
 async function watchCampsite(member, pushToken) {
   await member.api.put('/me/push-token', { token: pushToken, platform: 'ios', locale: 'en' });
-  await member.api.post('/alerts', { campsiteId, kind: 'vacancy', checkIn, nights: 1 });
+  await member.api.post('/alerts', {
+    campsiteId: MIRROR_LAKE_ID,
+    kind: 'vacancy',
+    checkIn,
+    nights: 1,
+  });
 }
 
 test('acceptance check 12: a deleted account is signed out, anonymous and gets no push', async ({
@@ -37,7 +42,12 @@ test('acceptance check 12: a deleted account is signed out, anonymous and gets n
     'Deleted user',
   );
 
-  await api.put('/dev/availability', { campsiteId, date: checkIn, zone: 'Deck A', freeCount: 2 });
+  await api.put('/dev/availability', {
+    campsiteId: MIRROR_LAKE_ID,
+    date: checkIn,
+    zone: 'Deck A',
+    freeCount: 2,
+  });
   await api.post('/dev/poll');
   const pushTokens = (await api.get('/dev/pushes')).items.map((push) => push.userToken);
   expect(pushTokens).toContain('remaining-member-token');

@@ -1,6 +1,7 @@
+import { getSeededCampsiteId } from '../support/campsites';
 import { expect, test } from '../support/fixtures';
 
-const CAMPSITE_PATH = '/campsites/00000000-0000-4000-8000-000000000012';
+const CAMPSITE_PATH = `/campsites/${getSeededCampsiteId(12)}`;
 
 /** Scrolls the virtualized queue until the card that contains `text` is rendered. */
 async function findQueueCard(page, text) {

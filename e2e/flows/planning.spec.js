@@ -1,8 +1,7 @@
+import { CLOUD_RIDGE_ID } from '../support/campsites';
 import { startDragging, startSwiping } from '../support/dragging';
 import { expect, test } from '../support/fixtures';
 import { signInAtProvider } from '../support/signIn';
-
-const CLOUD_RIDGE_ID = '00000000-0000-4000-8000-000000000001';
 
 async function createChecklist(page, title, labels) {
   await page.goto('/checklists');

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { CLOUD_RIDGE_ID } from '../support/campsites';
 import { attachFiles, downloadSamplePhotos } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
-const CLOUD_RIDGE_ID = '00000000-0000-4000-8000-000000000001';
 const FORM_PATH = `/campsites/${CLOUD_RIDGE_ID}/correction`;
 const EDITOR_PATH = `/moderation/campsite-editor/${CLOUD_RIDGE_ID}`;
 const LONG_NICKNAME = '주말마다떠나는아주긴닉네임의캠퍼입니다요';
