@@ -1,5 +1,6 @@
 import range from 'lodash/range';
-import { fillChatRoom, getSeededCampsiteId, sendFromComposer } from '../support/chat';
+import { getSeededCampsiteId } from '../support/campsites';
+import { fillChatRoom, sendFromComposer } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 const SCROLL_SETTLE_MS = 500;

@@ -1,9 +1,5 @@
-import {
-  fillChatRoom,
-  getSeededCampsiteId,
-  sendChatMessages,
-  sendFromComposer,
-} from '../support/chat';
+import { getSeededCampsiteId } from '../support/campsites';
+import { fillChatRoom, sendChatMessages, sendFromComposer } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 

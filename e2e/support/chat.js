@@ -4,11 +4,6 @@ import { WebSocket } from 'ws';
 /** A member may send 20 messages in 30 seconds. */
 const MESSAGES_PER_MEMBER = 20;
 
-/** Returns the id of the dev seed's campsite number `campsiteNumber`; 1 is Cloud Ridge. */
-export function getSeededCampsiteId(campsiteNumber) {
-  return `00000000-0000-4000-8000-${String(campsiteNumber).padStart(12, '0')}`;
-}
-
 /** Sends `texts` over a socket of the member with `token`. Resolves when all are stored. */
 export async function sendChatMessages({ serverUrl, campsiteId, token, texts }) {
   const url = `${serverUrl}/ws/chat?campsiteId=${campsiteId}`;

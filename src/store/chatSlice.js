@@ -16,8 +16,8 @@ function removeStoredEntries(outbox, messages) {
   for (const { clientMessageId, userId } of messages) remove(outbox, { clientMessageId, userId });
 }
 
-function createRoomSnapshot(room, blockedUserIds) {
-  const visibleMessages = listVisibleMessages(room, blockedUserIds);
+function createRoomSnapshot(room) {
+  const visibleMessages = listVisibleMessages(room);
   const messages = visibleMessages.slice(-MAX_SAVED_MESSAGE_COUNT);
   const isTruncated = messages.length < visibleMessages.length;
   return {
@@ -61,8 +61,8 @@ export const chatSlice = createSlice({
       state.lastReadSequences[campsiteId] = sequence;
     },
     roomSaved: {
-      prepare: (campsiteId, room, blockedUserIds) => ({
-        payload: { campsiteId, snapshot: createRoomSnapshot(room, blockedUserIds) },
+      prepare: (campsiteId, room) => ({
+        payload: { campsiteId, snapshot: createRoomSnapshot(room) },
       }),
       reducer(state, { payload }) {
         remove(state.savedRooms, { campsiteId: payload.campsiteId });

@@ -36,7 +36,7 @@ export function mergeMessages(messages, receivedMessages) {
  * A room also holds deleted messages and changes below `oldestSequence`, which correct quotes and
  * any older page that is still in flight.
  */
-export function listVisibleMessages({ messages, oldestSequence }, blockedUserIds) {
+export function listVisibleMessages({ messages, oldestSequence }, blockedUserIds = new Set()) {
   return messages.filter(
     ({ sequence, deleted, userId }) =>
       sequence >= oldestSequence && !deleted && !blockedUserIds.has(userId),

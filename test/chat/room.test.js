@@ -8,12 +8,13 @@ import {
   CHAT_PATH,
   COMPOSER_LABEL,
   listMessageTexts,
+  otherMember,
   renderChat,
   scrollToOffset,
 } from '../support/chatScreen';
 import { fakeChatServer } from '../support/fakeChatServer';
 import { setOnline } from '../support/fakeDevice';
-import { createProblemReply } from '../support/mockServer';
+import { createPage, createProblemReply, mockServer } from '../support/mockServer';
 import { advanceTime, enterText, pressControl, restartApp } from '../support/renderApp';
 
 // The real component, wrapped to count its renders.
@@ -243,6 +244,19 @@ describe('offline', () => {
 
     expect(screen.getByText('Firewood is back.')).toBeOnTheScreen();
     expect(screen.getByText('Offline. Last updated 10:00.')).toBeOnTheScreen();
+  });
+
+  test("omits a blocked member's saved messages after a restart", async () => {
+    mockServer.onGet('/me/blocks').reply(200, createPage([otherMember]));
+    addMessage('Firewood is back.', { author: null });
+    await renderChat();
+    await receiveMessage('Cheap tents');
+    await setOnline(false);
+    mockServer.onGet('/me/blocks').networkError();
+
+    await restartApp({ path: CHAT_PATH });
+
+    expect(listMessageTexts()).toEqual(['Firewood is back.']);
   });
 });
 

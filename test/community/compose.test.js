@@ -212,7 +212,7 @@ describe('the draft', () => {
     await restartApp({ path: 'community' });
     await screen.findByText('That didn’t load');
 
-    await pressControl('Write');
+    await pressControl('Write a post');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pegs for gravel');
   });

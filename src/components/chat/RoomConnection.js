@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useBlockedUserIds } from '../../hooks/useBlockedUserIds';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { connectToRoom } from '../../services/chatConnection';
 import { roomCreated, roomReleased, selectRoom } from '../../store/chatRoomsSlice';
@@ -21,7 +20,6 @@ export default function RoomConnection({ campsiteId }) {
   const store = useStore();
   const token = useSelector(selectToken);
   const userId = useSelector(selectCurrentUser)?.id;
-  const blockedUserIds = useBlockedUserIds();
   const isOnline = useIsOnline();
   const isForeground = useSelector(selectIsForeground);
   const reconnectRequestCount = useSelector(
@@ -31,12 +29,6 @@ export default function RoomConnection({ campsiteId }) {
     selectRoomOutbox(state, campsiteId).find((entry) => entry.errorCode === null),
   );
 
-  const saveRoom = useEffectEvent(() => {
-    const room = selectRoom(store.getState(), campsiteId);
-    // The list of blocked users is unknown offline, so their messages are not saved.
-    store.dispatch(roomSaved(campsiteId, room, blockedUserIds));
-  });
-
   useEffect(() => {
     const snapshot = selectRoomSnapshot(store.getState(), campsiteId);
     store.dispatch(roomCreated({ campsiteId, snapshot }));
@@ -44,6 +36,8 @@ export default function RoomConnection({ campsiteId }) {
 
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
+    const saveRoom = () =>
+      store.dispatch(roomSaved(campsiteId, selectRoom(store.getState(), campsiteId)));
     const disconnect = connectToRoom(store, { campsiteId, userId, token, onSynced: saveRoom });
     return () => {
       disconnect();

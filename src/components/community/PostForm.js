@@ -59,8 +59,6 @@ export default function PostForm({ title, post, onSaved, onDraftDiscarded }) {
         {isRecipe && <RecipeFields control={control} setFocus={form.setFocus} />}
         <FormTextField
           multiline
-          // The field grows with its text, so that the form keeps the caret above the keyboard.
-          scrollEnabled={false}
           control={control}
           name="body"
           label={t(`community.compose.body.${kind}`)}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOpenCompose } from '../../hooks/useOpenCompose';
 import { usePostList } from '../../hooks/usePostList';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import Button from '../common/Button';
 import PagedList from '../common/PagedList';
 import SectionHeader from '../common/SectionHeader';
 import ComposeButton, { COMPOSE_BUTTON_INSET } from './ComposeButton';
@@ -30,7 +32,7 @@ const GRID_LAYOUT = {
 
 /**
  * The posts that `parameters` select, as cards or a grid of recipes. `composeParams` adds a
- * ComposeButton, except over the empty state. Other props go to PagedList.
+ * compose button, except to the empty state. Other props go to PagedList.
  */
 export default function PostList({
   parameters,
@@ -39,8 +41,24 @@ export default function PostList({
   ...listProps
 }) {
   const { t } = useTranslation();
+  const openCompose = useOpenCompose();
   const { query, isFallback } = usePostList(parameters, hasOfflineFallback);
-  const isEmpty = query.currentData?.pages[0].items.length === 0 && !query.error;
+  const hasPosts = query.currentData?.pages[0].items.length > 0;
+  const isLoading = !query.currentData && query.isFetching;
+
+  function renderComposeButton() {
+    if (hasPosts || isLoading) return <ComposeButton {...composeParams} />;
+    if (!query.error) return null;
+    // A floating button would cover the error state's Retry on a small phone.
+    return (
+      <Button
+        variant="text"
+        icon="create-outline"
+        label={t(`community.writeAction.${composeParams.kind}`)}
+        onPress={() => openCompose(composeParams)}
+      />
+    );
+  }
 
   return (
     <View style={layout.fill}>
@@ -57,7 +75,7 @@ export default function PostList({
         {...(parameters.kind === 'recipe' ? GRID_LAYOUT : CARD_LAYOUT)}
         {...listProps}
       />
-      {composeParams && !isEmpty && <ComposeButton {...composeParams} />}
+      {composeParams && renderComposeButton()}
     </View>
   );
 }
