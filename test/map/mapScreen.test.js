@@ -105,7 +105,7 @@ describe('filters', () => {
 
     await moveSlider(14);
 
-    expect(screen.getByText('1 calm and dry · Sat')).toBeOnTheScreen();
+    expect(screen.getByText('1 calm and dry · Sat 15')).toBeOnTheScreen();
     expect(listMarkerLatitudes()).toEqual([GANGWON_MARKER.lat]);
   });
 

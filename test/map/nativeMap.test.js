@@ -144,7 +144,7 @@ describe('timeline', () => {
 
   test('Now returns to the current hour', async () => {
     await moveSlider(30);
-    expect(screen.getByText('Sat 16:00')).toBeOnTheScreen();
+    expect(screen.getByText('Saturday 16:00')).toBeOnTheScreen();
 
     await pressControl('Now');
 
@@ -166,7 +166,7 @@ describe('timeline', () => {
 
     await advanceTime(1000);
 
-    expect(screen.getByText('Mon 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Monday 09:00')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Play the forecast' })).toBeOnTheScreen();
   });
 

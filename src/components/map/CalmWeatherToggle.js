@@ -15,7 +15,7 @@ import { mapStyles } from './mapStyles';
 /** The "Calm and dry" filter. While it is on, it shows its day, its result and its thresholds. */
 export default function CalmWeatherToggle({ isOn, onChange, epochHour, matchCount }) {
   const { t } = useTranslation();
-  const dayName = formatDayName(getHourStartMs(epochHour), useCurrentTime(), 'weekday');
+  const dayName = formatDayName(getHourStartMs(epochHour), useCurrentTime(), 'weekdayDay');
   const color = isOn ? colors.accentBright : colors.text;
   const filterName =
     isOn && matchCount !== undefined
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
-  onChip: { borderRadius: radii.input, borderColor: colors.accent },
+  onChip: { paddingHorizontal: spacing.sm, borderRadius: radii.input, borderColor: colors.accent },
 });

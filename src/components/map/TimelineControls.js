@@ -19,7 +19,7 @@ export default function TimelineControls({ timeline }) {
   const { forecast, epochHour, isPlaying, selectHour, startPlayback, stopPlayback } = timeline;
   const { firstEpochHour, hourCount, fetchedAt } = forecast;
   const timeMs = getHourStartMs(epochHour);
-  const hourLabel = `${formatDayName(timeMs, currentTime, 'weekday')} ${formatSeoulTime(timeMs, 'time')}`;
+  const hourLabel = `${formatDayName(timeMs, currentTime, 'fullWeekday')} ${formatSeoulTime(timeMs, 'time')}`;
   const sourceLabel = joinLabels([
     t('weather.attribution.source'),
     t('weather.attribution.updated', { time: formatTimestamp(fetchedAt, currentTime) }),
