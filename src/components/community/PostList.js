@@ -56,6 +56,7 @@ export default function PostList({
         icon="create-outline"
         label={t(`community.writeAction.${composeParams.kind}`)}
         onPress={() => openCompose(composeParams)}
+        style={styles.inlineButton}
       />
     );
   }
@@ -82,6 +83,8 @@ export default function PostList({
 
 const styles = StyleSheet.create({
   header: { marginTop: 0, marginBottom: spacing.md },
+  // The negative margin leaves the error state enough height for Retry on a 640-point screen.
+  inlineButton: { marginTop: -spacing.xs },
   cell: { flex: 1, paddingBottom: spacing.md },
   leftCell: { paddingRight: spacing.md / 2 },
   rightCell: { paddingLeft: spacing.md / 2 },
