@@ -10,7 +10,7 @@ function formatPoint([x, y]) {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-export function createPolygonPath(points) {
+function createPolygonPath(points) {
   return `M${points.map(formatPoint).join('L')}Z`;
 }
 
@@ -18,7 +18,7 @@ export function createRectanglePath(x, y, width, height) {
   return `M${formatPoint([x, y])}h${width.toFixed(1)}v${height.toFixed(1)}h${(-width).toFixed(1)}Z`;
 }
 
-export function createCirclePath(x, y, radius) {
+function createCirclePath(x, y, radius) {
   const arc = `a${formatPoint([radius, radius])} 0 1 0`;
   return `M${formatPoint([x - radius, y])}${arc} ${formatPoint([2 * radius, 0])}${arc} ${formatPoint([-2 * radius, 0])}Z`;
 }
