@@ -6,7 +6,7 @@ import {
   storeGuestChecklists,
 } from '../support/checklistFixtures';
 import { createTestMember } from '../support/factories';
-import { setOnline } from '../support/fakeDevice';
+import { setAppState, setOnline } from '../support/fakeDevice';
 import { createProblemReply, listRequests, mockServer } from '../support/mockServer';
 import { advanceTime, pressControl, renderApp, restartApp, TEST_TOKEN } from '../support/renderApp';
 
@@ -121,6 +121,20 @@ describe('account deletion', () => {
 
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(storedEntries)).not.toContain('pinecone');
+  });
+
+  test("completes when another request's 401 arrives before the response", async () => {
+    mockServer.onDelete('/me').withDelayInMs(2000).reply(204);
+    mockServer.onGet('/me').reply(...createProblemReply(401, 'session_expired'));
+    await confirmDeletion();
+
+    await setAppState('background');
+    await setAppState('active');
+    await advanceTime(50);
+    await advanceTime(2000);
+
+    expect(screen.getByText(GUEST_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText(/You were signed out/)).toBeNull();
   });
 
   test('shows a failure in the dialog', async () => {

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useDeleteAccountMutation } from '../../services/accountApi';
-import { endSession } from '../../store/sessionSlice';
+import {
+  accountDeletionFailed,
+  accountDeletionStarted,
+  endSession,
+} from '../../store/sessionSlice';
 import ConfirmDialog from '../common/ConfirmDialog';
 
 export default function DeleteAccountDialog({ isOpen, deleteContent, onClose }) {
@@ -19,8 +23,13 @@ export default function DeleteAccountDialog({ isOpen, deleteContent, onClose }) 
   }
 
   async function handleConfirm() {
+    dispatch(accountDeletionStarted());
     const result = await deleteAccount({ deleteContent });
-    if (result.error) return;
+    if (result.error) {
+      dispatch(accountDeletionFailed());
+      if (result.error.status === 401) dispatch(endSession('expired'));
+      return;
+    }
     closeDialog();
     dispatch(endSession('accountDeleted'));
     navigation.goBack();
