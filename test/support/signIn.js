@@ -9,12 +9,10 @@ export function createRedirectUrl(authorizationUrl) {
 
 /** Makes the identity provider and the server accept the next sign-in as `user`. */
 export function mockSignIn(user) {
-  mockServer
-    .onGet('/auth/settings')
-    .reply(200, {
-      authorizationEndpoint: 'https://identity.example/authorize',
-      clientId: 'pitchlight',
-    });
+  mockServer.onGet('/auth/settings').reply(200, {
+    authorizationEndpoint: 'https://identity.example/authorize',
+    clientId: 'pitchlight',
+  });
   mockServer.onPost('/auth/session').reply(201, { token: TEST_TOKEN, user });
   mockServer.onGet('/me').reply(200, user);
   openAuthSessionAsync.mockImplementation(async (url) => ({
