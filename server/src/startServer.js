@@ -1,15 +1,15 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createServices } from './createServices.js';
 import { OperatorError } from './errors.js';
+import { createHttpServer } from './httpServer.js';
 import { startChatSocketServer } from './modules/chat/chatSocketServer.js';
 
 /** Starts the REST API and the chat socket on one port. */
 export async function startServer(dependencies) {
   const { host, port } = dependencies.config;
   const services = createServices(dependencies);
-  const httpServer = createServer(createApp(services));
+  const httpServer = createHttpServer(createApp(services));
   const { stopChatSocketServer } = await startChatSocketServer(httpServer, services);
 
   try {
