@@ -9,6 +9,9 @@ import { mockServer } from './mockServer';
 // Each test starts on this Friday morning. The `findBy` and `waitFor` utilities advance the timers.
 const TEST_START_TIME = new Date('2027-05-14T10:00:00+09:00');
 
+// React's development build captures a stack trace per element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: TEST_START_TIME });
   jest.clearAllMocks();

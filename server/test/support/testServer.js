@@ -40,12 +40,14 @@ export function requestAsGuest(server = testServer) {
   return requestAs(null, server);
 }
 
-async function truncateTables(database) {
+/** One statement, so that foreign keys are checked last. TRUNCATE would rewrite every table's files. */
+async function deleteAllRows(database) {
   const tableNames = await database('pgTables')
     .where({ schemaname: 'public' })
     .whereNot('tablename', 'like', 'knex%')
     .pluck('tablename');
-  await database.raw('truncate ?? restart identity', [tableNames]);
+  const deletions = tableNames.map((_name, index) => `deletion_${index} as (delete from ??)`);
+  await database.raw(`with ${deletions.join(', ')} select 1`, tableNames);
 }
 
 /** Gives each test in the file a new server with new fakes, on an empty database. */
@@ -80,7 +82,7 @@ export function setUpTestServer() {
   afterEach(async () => {
     await Promise.all(runningServers.splice(0).map((server) => server.stopServer()));
     await rm(dependencies.config.photoDirectory, { recursive: true });
-    await truncateTables(database);
+    await deleteAllRows(database);
   });
 
   afterAll(async () => {
