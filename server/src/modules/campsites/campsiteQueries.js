@@ -27,21 +27,14 @@ export function listCampsitesByIds(database, campsiteIds) {
   return database('campsites').whereRaw('id = any(?)', [campsiteIds]);
 }
 
-export function listCampsiteSummariesByIds(database, campsiteIds) {
-  return listCampsitesByIds(database, campsiteIds).select(SUMMARY_COLUMNS);
-}
-
 export function listCampsiteLocations(database) {
   return database('campsites')
     .select('id', 'lat', 'lng', 'region', 'locationTypes', 'floorTypes', 'amenities', 'isOutdoor')
     .orderBy('id');
 }
 
-/** Rows that are already in name order make the selection of a page by name cheapest. */
 export function listSearchRows(database) {
-  return database('campsites')
-    .select(...SUMMARY_COLUMNS, 'sourceId', 'searchText', 'sortName')
-    .orderBy('sortName');
+  return database('campsites').select(...SUMMARY_COLUMNS, 'sourceId', 'searchText', 'sortName');
 }
 
 export async function getCatalogueVersion(database) {

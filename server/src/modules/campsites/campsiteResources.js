@@ -47,7 +47,7 @@ export function toCampsiteSummary(row, currentDate) {
 }
 
 export function toCampsiteSearchResult({ row, distanceKm }, currentDate) {
-  return { ...toCampsiteSummary(row, currentDate), distanceKm, isImported: row.sourceId !== null };
+  return { distanceKm, isImported: row.sourceId !== null, ...toCampsiteSummary(row, currentDate) };
 }
 
 export function toCampsite(row, currentDate) {

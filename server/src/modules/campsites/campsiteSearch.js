@@ -1,3 +1,4 @@
+import { compact, dropWhile, map, sortBy } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { ApiError } from '../../errors.js';
 import { parseSearchTerms } from './searchText.js';
@@ -23,39 +24,54 @@ function getDistanceKm(origin, destination) {
   return Math.sqrt(eastDegrees ** 2 + northDegrees ** 2) * KM_PER_LATITUDE_DEGREE;
 }
 
-function includesAny(values, selectedValues) {
-  return !selectedValues || selectedValues.some((value) => values.includes(value));
-}
-
 function filterRows(rows, parameters) {
   const { query = '', region, isOutdoor, locationTypes, floorTypes, amenities = [] } = parameters;
-  const terms = parseSearchTerms(query);
-  return rows.filter(
-    (row) =>
-      (region === undefined || row.region === region) &&
-      (isOutdoor === undefined || row.isOutdoor === isOutdoor) &&
-      includesAny(row.locationTypes, locationTypes) &&
-      includesAny(row.floorTypes, floorTypes) &&
-      amenities.every((amenity) => row.amenities.includes(amenity)) &&
-      terms.every((term) => row.searchText.includes(term)),
-  );
+  const predicates = compact([
+    region && ((row) => row.region === region),
+    isOutdoor !== undefined && ((row) => row.isOutdoor === isOutdoor),
+    locationTypes && ((row) => locationTypes.some((type) => row.locationTypes.includes(type))),
+    floorTypes && ((row) => floorTypes.some((type) => row.floorTypes.includes(type))),
+    ...amenities.map((amenity) => (row) => row.amenities.includes(amenity)),
+    ...parseSearchTerms(query).map((term) => (row) => row.searchText.includes(term)),
+  ]);
+  return predicates.reduce((matchingRows, predicate) => matchingRows.filter(predicate), rows);
 }
 
-function isOrderedBefore(first, second) {
-  if (first.sortValue === second.sortValue) return first.id < second.id;
-  return first.sortValue < second.sortValue;
+/** A sort key is `[sortName, id]` or `[distanceKm, id]`. */
+function isOrderedBefore([firstValue, firstId], [secondValue, secondId]) {
+  return firstValue === secondValue ? firstId < secondId : firstValue < secondValue;
 }
 
-/** Returns the first `count` of `matches` in order, without the cost of sorting them all. */
-function selectFirstMatches(matches, count) {
-  const selectedMatches = [];
-  for (const match of matches) {
-    const index = selectedMatches.findLastIndex((other) => isOrderedBefore(other, match)) + 1;
-    if (index === count) continue;
-    selectedMatches.splice(index, 0, match);
-    if (selectedMatches.length > count) selectedMatches.pop();
+function getPageByName(rows, { cursor, limit }) {
+  const getSortKey = (row) => [row.sortName, row.id];
+  const cursorKey = decodeCursor(cursor, ['text', 'id']);
+  const remainingRows = cursorKey
+    ? dropWhile(rows, (row) => !isOrderedBefore(cursorKey, getSortKey(row)))
+    : rows;
+  return createPage(remainingRows, limit, getSortKey);
+}
+
+/** Keeps only the nearest `limit + 1` rows in order, which avoids sorting them all. */
+function getPageByDistance(rows, { cursor, limit }, position) {
+  const getSortKey = (row) => [getDistanceKm(position, row), row.id];
+  const cursorKey = decodeCursor(cursor, ['number', 'id']);
+  const nearestEntries = [];
+  for (const row of rows) {
+    const sortKey = getSortKey(row);
+    if (cursorKey && !isOrderedBefore(cursorKey, sortKey)) continue;
+    if (nearestEntries.length > limit) {
+      if (isOrderedBefore(nearestEntries[limit].sortKey, sortKey)) continue;
+      nearestEntries.pop();
+    }
+    const index = nearestEntries.findLastIndex((entry) => isOrderedBefore(entry.sortKey, sortKey));
+    nearestEntries.splice(index + 1, 0, { row, sortKey });
   }
-  return selectedMatches;
+  return createPage(map(nearestEntries, 'row'), limit, getSortKey);
+}
+
+/** Returns `rows` in the order that searchCampsiteRows expects, whatever the database's collation. */
+export function sortSearchRows(rows) {
+  return sortBy(rows, 'sortName', 'id');
 }
 
 /**
@@ -63,23 +79,16 @@ function selectFirstMatches(matches, count) {
  * Returns a page of `{ row, distanceKm }` with `totalCount`.
  */
 export function searchCampsiteRows(rows, parameters) {
-  const { sort, cursor, limit } = parameters;
   const position = parsePosition(parameters);
-  const isNearestFirst = position !== null && sort !== 'name';
-  const cursorKey = decodeCursor(cursor, [isNearestFirst ? 'number' : 'text', 'id']);
-  const lastMatch = cursorKey && { sortValue: cursorKey[0], id: cursorKey[1] };
-
-  const matches = filterRows(rows, parameters).map((row) => {
-    const distanceKm = position && getDistanceKm(position, row);
-    return { row, distanceKm, id: row.id, sortValue: isNearestFirst ? distanceKm : row.sortName };
-  });
-  const remainingMatches = lastMatch
-    ? matches.filter((match) => isOrderedBefore(lastMatch, match))
-    : matches;
-  const pageMatches = selectFirstMatches(remainingMatches, limit + 1);
+  const matchingRows = filterRows(rows, parameters);
+  const { items, nextCursor } =
+    position && parameters.sort !== 'name'
+      ? getPageByDistance(matchingRows, parameters, position)
+      : getPageByName(matchingRows, parameters);
 
   return {
-    ...createPage(pageMatches, limit, (match) => [match.sortValue, match.id]),
-    totalCount: matches.length,
+    items: items.map((row) => ({ row, distanceKm: position && getDistanceKm(position, row) })),
+    nextCursor,
+    totalCount: matchingRows.length,
   };
 }

@@ -1,7 +1,7 @@
-import { compact, isUndefined, omitBy, union } from 'lodash-es';
+import { isUndefined, omitBy, union } from 'lodash-es';
 import { ApiError } from '../../errors.js';
-import { createAsyncCache } from '../../utils/asyncCache.js';
 import { getSeoulDate } from '../../utils/seoulTime.js';
+import { createCampsiteCache } from './campsiteCache.js';
 import { importGoCampingRecords } from './campsiteImport.js';
 import * as campsiteQueries from './campsiteQueries.js';
 import { toCampsite, toCampsiteSearchResult, toCampsiteSummary } from './campsiteResources.js';
@@ -13,13 +13,13 @@ function assertFound(row, campsiteId) {
 }
 
 export function createCampsiteService({ database, clock }) {
-  const searchRowCache = createAsyncCache({ max: 1 });
+  const campsiteCache = createCampsiteCache(database);
   const getCurrentDate = () => getSeoulDate(clock.getCurrentTime());
 
-  /** Searches read an in-memory copy. The version check makes any process's write visible at once. */
-  async function getSearchRows() {
-    const version = await campsiteQueries.getCatalogueVersion(database);
-    return searchRowCache.getValue(version, () => campsiteQueries.listSearchRows(database));
+  async function getResourcesById(campsiteIds, toResource) {
+    const rows = await campsiteCache.listRowsByIds(campsiteIds);
+    const currentDate = getCurrentDate();
+    return new Map(rows.map((row) => [row.id, toResource(row, currentDate)]));
   }
 
   return {
@@ -31,7 +31,7 @@ export function createCampsiteService({ database, clock }) {
     },
 
     async searchCampsites(parameters) {
-      const page = searchCampsiteRows(await getSearchRows(), parameters);
+      const page = searchCampsiteRows(await campsiteCache.listSearchRows(), parameters);
       const currentDate = getCurrentDate();
       return {
         ...page,
@@ -40,20 +40,13 @@ export function createCampsiteService({ database, clock }) {
     },
 
     /** Returns a Map of Campsite. Unknown ids have no entry. */
-    async getCampsitesById(campsiteIds, transaction = database) {
-      const rows = await campsiteQueries.listCampsitesByIds(transaction, campsiteIds);
-      const currentDate = getCurrentDate();
-      return new Map(rows.map((row) => [row.id, toCampsite(row, currentDate)]));
+    getCampsitesById(campsiteIds) {
+      return getResourcesById(campsiteIds, toCampsite);
     },
 
     /** Returns a Map of CampsiteSummary. Unknown and null ids have no entry. */
-    async getCampsiteSummariesById(campsiteIds, transaction = database) {
-      const rows = await campsiteQueries.listCampsiteSummariesByIds(
-        transaction,
-        compact(campsiteIds),
-      );
-      const currentDate = getCurrentDate();
-      return new Map(rows.map((row) => [row.id, toCampsiteSummary(row, currentDate)]));
+    getCampsiteSummariesById(campsiteIds) {
+      return getResourcesById(campsiteIds, toCampsiteSummary);
     },
 
     /** Returns the position and the filterable attributes of every campsite, ordered by id. */
