@@ -1,12 +1,17 @@
-import { max, range, sum, sumBy } from 'lodash-es';
+import { max, range, round, sum, sumBy, uniq } from 'lodash-es';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { getWorldPixel, TILE_SIZE } from '../../src/modules/weatherMap/tileGeometry.js';
+import {
+  getPixelLat,
+  getWorldPixel,
+  TILE_SIZE,
+} from '../../src/modules/weatherMap/tileGeometry.js';
 import { renderTile } from '../../src/modules/weatherMap/tileRendering.js';
 import { parseFields } from '../../src/modules/weatherMap/weatherGrid.js';
 import { createStoredFields } from '../support/weatherGridFactories.js';
 
-const INLAND_TILE = { z: 8, x: 218, y: 100 };
+const INLAND_TILE = { z: 9, x: 437, y: 200 };
+const JEJU_TILE = { z: 8, x: 218, y: 102 };
 const PIXEL_INDEXES = range(TILE_SIZE);
 
 /** Returns `getPixel(x, y)`, which gives `{ rgb, alpha }`. */
@@ -78,7 +83,7 @@ test('continues the colours and the streaks across a tile border', async () => {
     getWeather: ({ lng }) => ({ windGust: 4 * (lng - 125), windSpeed: 10, windDirection: 270 }),
   };
   const getWestPixel = await renderPixels({ ...options, tile: INLAND_TILE });
-  const getEastPixel = await renderPixels({ ...options, tile: { ...INLAND_TILE, x: 219 } });
+  const getEastPixel = await renderPixels({ ...options, tile: { ...INLAND_TILE, x: 438 } });
 
   const getRedDifference = (getLeftPixel, leftX, getRightPixel, rightX) =>
     sum(
@@ -105,6 +110,18 @@ test.each([
   });
 
   expect(getAlphaTrend(getPixel, downwindStep)).toBeGreaterThan(1000);
+});
+
+test("draws a dark outline at Jeju's north and south coasts", async () => {
+  const getWeather = () => ({ windGust: 14 });
+  const getPixel = await renderPixels({ layer: 'gust', getWeather, tile: JEJU_TILE });
+
+  // The tile's west edge crosses Jeju in its southern half.
+  const darkLats = range(TILE_SIZE / 2, TILE_SIZE)
+    .filter((y) => getPixel(0, y).rgb[0] < 128)
+    .map((y) => round(getPixelLat(JEJU_TILE.y * TILE_SIZE + y, JEJU_TILE.z), 1));
+
+  expect(uniq(darkLats)).toEqual([33.5, 33.2]);
 });
 
 test('draws no streaks on the rain layer', async () => {

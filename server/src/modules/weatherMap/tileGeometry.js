@@ -24,6 +24,12 @@ export function getWorldPixel({ lat, lng }, z) {
   };
 }
 
+/** Returns `[x, y]` from the tile's north-west corner. */
+export function getTilePixel(position, { z, x, y }) {
+  const { worldX, worldY } = getWorldPixel(position, z);
+  return [worldX - x * TILE_SIZE, worldY - y * TILE_SIZE];
+}
+
 export function isTileInBounds({ z, x, y }, { south, north, west, east }) {
   return (
     getPixelLng(x * TILE_SIZE, z) < east &&

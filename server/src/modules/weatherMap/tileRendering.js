@@ -1,6 +1,8 @@
 import { clamp, once, times } from 'lodash-es';
 import sharp from 'sharp';
+import { getOutlineMask } from './countryOutlines.js';
 import { MAP_LAYERS } from './mapLayers.js';
+import { createMask } from './opacityMask.js';
 import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
 import { applyKernel, createColumnKernel, GRID_BOUNDS, interpolateRow } from './weatherGrid.js';
 import { drawWindStreaks } from './windStreaks.js';
@@ -10,6 +12,8 @@ const PIXEL_COUNT = TILE_SIZE * TILE_SIZE;
 /** The grid extends further beyond the campsites in latitude than in longitude. */
 const EDGE_FADE_DEGREES = { lat: 0.95, lng: 0.5 };
 const PNG_COMPRESSION_LEVEL = 4;
+const BLACK = 0;
+const WHITE = 255;
 
 /** The overlay thins from zoom 8 to 12, where the base map's roads and names matter more. */
 function getZoomOpacity(z) {
@@ -32,6 +36,16 @@ function listPixelColumns({ z, x }) {
   });
 }
 
+/** Composites `greyLevel` with `alpha`, both from 0 to 255, over the pixel at `offset`. */
+function blendGrey(pixels, offset, greyLevel, alpha) {
+  if (alpha === 0) return;
+  const totalAlpha = alpha + pixels[offset + 3] * (1 - alpha / 255);
+  for (let index = offset; index < offset + 3; index += 1) {
+    pixels[index] += ((greyLevel - pixels[index]) * alpha) / totalAlpha;
+  }
+  pixels[offset + 3] = totalAlpha;
+}
+
 function encodePng(pixels) {
   return sharp(pixels, { raw: { width: TILE_SIZE, height: TILE_SIZE, channels: CHANNEL_COUNT } })
     .png({ compressionLevel: PNG_COMPRESSION_LEVEL })
@@ -45,7 +59,8 @@ export const renderEmptyTile = once(() =>
 /** Resolves to a PNG of `layer`. A pixel without a value is transparent. */
 export function renderTile(fields, layer, tile) {
   const { fieldName, getColor, hasStreaks } = MAP_LAYERS[layer];
-  const streakMask = new Uint8Array(PIXEL_COUNT);
+  const outlineMask = getOutlineMask(tile);
+  const streakMask = createMask();
   if (hasStreaks) drawWindStreaks(streakMask, fields, tile);
 
   const pixels = new Uint8ClampedArray(PIXEL_COUNT * CHANNEL_COUNT);
@@ -67,17 +82,18 @@ export function renderTile(fields, layer, tile) {
       const value = applyKernel(kernel, rowValues);
       if (Number.isNaN(value)) continue;
 
-      // Composites the white streak over the layer's colour.
       const pixelIndex = pixelY * TILE_SIZE + pixelX;
-      const { red, green, blue, alpha } = getColor(value);
-      const streakAlpha = streakMask[pixelIndex] / 255;
-      const totalAlpha = streakAlpha + alpha * zoomOpacity * (1 - streakAlpha);
-      const whiteFraction = streakAlpha / totalAlpha;
       const offset = pixelIndex * CHANNEL_COUNT;
-      pixels[offset] = red + (255 - red) * whiteFraction;
-      pixels[offset + 1] = green + (255 - green) * whiteFraction;
-      pixels[offset + 2] = blue + (255 - blue) * whiteFraction;
-      pixels[offset + 3] = 255 * totalAlpha * edgeOpacity * rowEdgeOpacity;
+      const { red, green, blue, alpha } = getColor(value);
+      const opacity = edgeOpacity * rowEdgeOpacity;
+      pixels[offset] = red;
+      pixels[offset + 1] = green;
+      pixels[offset + 2] = blue;
+      pixels[offset + 3] = 255 * alpha * zoomOpacity * opacity;
+      if (outlineMask[pixelIndex])
+        blendGrey(pixels, offset, BLACK, outlineMask[pixelIndex] * opacity);
+      if (streakMask[pixelIndex])
+        blendGrey(pixels, offset, WHITE, streakMask[pixelIndex] * opacity);
     }
   }
   return encodePng(pixels);

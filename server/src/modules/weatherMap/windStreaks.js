@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { range } from 'lodash-es';
+import { drawDisc } from './opacityMask.js';
 import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
 import { sampleField } from './weatherGrid.js';
 
@@ -39,23 +40,9 @@ function traceStreak(fields, cellX, cellY, z) {
   return points;
 }
 
-/** Draws an anti-aliased disc. Overlapping discs keep the higher opacity. */
-function drawDisc(mask, centerX, centerY, radius, opacity) {
-  const lastX = Math.min(Math.ceil(centerX + radius), TILE_SIZE - 1);
-  const lastY = Math.min(Math.ceil(centerY + radius), TILE_SIZE - 1);
-  for (let y = Math.max(Math.floor(centerY - radius), 0); y <= lastY; y += 1) {
-    for (let x = Math.max(Math.floor(centerX - radius), 0); x <= lastX; x += 1) {
-      const distance = Math.sqrt((x - centerX) ** 2 + (y - centerY) ** 2);
-      const coverage = Math.min(radius + 0.5 - distance, 1);
-      const pixelIndex = y * TILE_SIZE + x;
-      mask[pixelIndex] = Math.max(mask[pixelIndex], 255 * coverage * opacity);
-    }
-  }
-}
-
 /**
- * Draws the tile's streaks into `mask`, which holds one opacity byte per pixel. A streak thickens
- * downwind. It depends only on its cell of a worldwide lattice, so it continues in the next tile.
+ * Draws the tile's streaks into `mask`. A streak thickens downwind. It depends only on its cell of
+ * a worldwide lattice, so it continues in the next tile.
  */
 export function drawWindStreaks(mask, fields, { z, x, y }) {
   const listCellIndexes = (tileIndex) =>
