@@ -93,7 +93,7 @@ describe('cache', () => {
 
   test('holds no database connection while Windy responds', async () => {
     const { releaseRequest, waitUntilRequested } = suspendNextWindyRequest();
-    const forecast = testServer.weatherService.getForecast(campsite.id, 'client');
+    const forecast = testServer.weatherService.getEncodedForecast(campsite.id, 'client');
 
     await waitUntilRequested();
     const usedConnectionCount = testServer.database.client.pool.numUsed();
@@ -105,7 +105,7 @@ describe('cache', () => {
 
   test('another process takes over a refresh that has not finished after 10 seconds', async () => {
     const { waitUntilRequested } = suspendNextWindyRequest();
-    testServer.weatherService.getForecast(campsite.id, 'client');
+    testServer.weatherService.getEncodedForecast(campsite.id, 'client');
     await waitUntilRequested();
     testServer.clock.setCurrentTime('2027-05-14T10:00:10+09:00');
 

@@ -1,13 +1,8 @@
-import { Router } from 'express';
 import { requireSignIn } from '../../middleware/authentication.js';
 
-export function createAccountDeletionRouter({ accountDeletionService }) {
-  const router = Router();
-
+export function addAccountDeletionRoutes(router, { accountDeletionService }) {
   router.delete('/me', requireSignIn, async (request, response) => {
     await accountDeletionService.deleteAccount(request.user.id, request.query);
     response.status(204).end();
   });
-
-  return router;
 }

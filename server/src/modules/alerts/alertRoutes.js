@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createAlertRouter({ alertService }) {
-  const router = Router();
-
+export function addAlertRoutes(router, { alertService }) {
   router.get('/alerts', requireMember, async (request, response) => {
     response.json(await alertService.listAlerts(request.user.id, request.query));
   });
@@ -21,6 +18,4 @@ export function createAlertRouter({ alertService }) {
     const items = await alertService.createVacancyAlerts(request.user.id, request.body);
     response.status(201).json({ items });
   });
-
-  return router;
 }

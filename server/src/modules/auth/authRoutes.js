@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireSignIn } from '../../middleware/authentication.js';
 
-export function createAuthRouter({ authService }) {
-  const router = Router();
-
+export function addAuthRoutes(router, { authService }) {
   router.get('/auth/settings', async (_request, response) => {
     response.json(await authService.getAuthorizationSettings());
   });
@@ -16,6 +13,4 @@ export function createAuthRouter({ authService }) {
     await authService.revokeSession(request.sessionId);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { sendEncodedJson } from '../../utils/encodedJson.js';
 
-export function createAvailabilityRouter({ availabilityService }) {
-  const router = Router();
-
+export function addAvailabilityRoutes(router, { availabilityService }) {
   router.get('/campsites/:id/vacancy-support', async (request, response) => {
     const isSupported = await availabilityService.isCampsiteSupported(request.params.id);
     response.json({ isSupported });
@@ -13,6 +10,4 @@ export function createAvailabilityRouter({ availabilityService }) {
     const calendar = await availabilityService.getEncodedCalendar(request.params.id);
     sendEncodedJson(request, response, calendar);
   });
-
-  return router;
 }

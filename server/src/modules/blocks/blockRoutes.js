@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createBlockRouter({ blockService }) {
-  const router = Router();
-
+export function addBlockRoutes(router, { blockService }) {
   router.get('/me/blocks', requireMember, async (request, response) => {
     const items = await blockService.listBlockedUsers(request.user.id);
     response.json({ items, nextCursor: null });
@@ -18,6 +15,4 @@ export function createBlockRouter({ blockService }) {
     await blockService.unblockUser(request.user.id, request.params.id);
     response.status(204).end();
   });
-
-  return router;
 }

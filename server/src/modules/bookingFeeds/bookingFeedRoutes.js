@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireModerator } from '../../middleware/authentication.js';
 
-export function createBookingFeedRouter({ bookingFeedService }) {
-  const router = Router();
-
+export function addBookingFeedRoutes(router, { bookingFeedService }) {
   router.get('/campsites/:id/booking-feeds', requireModerator, async (request, response) => {
     response.json({ items: await bookingFeedService.listFeeds(request.params.id) });
   });
@@ -12,6 +9,4 @@ export function createBookingFeedRouter({ bookingFeedService }) {
     const items = await bookingFeedService.replaceFeeds(request.params.id, request.body.items);
     response.json({ items });
   });
-
-  return router;
 }

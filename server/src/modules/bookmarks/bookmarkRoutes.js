@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createBookmarkRouter({ bookmarkService }) {
-  const router = Router();
-
+export function addBookmarkRoutes(router, { bookmarkService }) {
   router.get('/bookmarks', requireMember, async (request, response) => {
     response.json({ items: await bookmarkService.listBookmarks(request.user.id) });
   });
@@ -17,6 +14,4 @@ export function createBookmarkRouter({ bookmarkService }) {
     await bookmarkService.removeBookmark(request.user.id, request.params.id);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireModerator } from '../../middleware/authentication.js';
 
-export function createCampsiteEditorRouter({ campsiteEditorService }) {
-  const router = Router();
-
+export function addCampsiteEditorRoutes(router, { campsiteEditorService }) {
   router.post('/moderation/campsites', requireModerator, async (request, response) => {
     const campsite = await campsiteEditorService.createCampsite(request.user.id, request.body);
     response.status(201).json(campsite);
@@ -13,6 +10,4 @@ export function createCampsiteEditorRouter({ campsiteEditorService }) {
     const { user, params, body } = request;
     response.json(await campsiteEditorService.editCampsite(user.id, params.id, body));
   });
-
-  return router;
 }

@@ -1,8 +1,4 @@
-import { Router } from 'express';
-
-export function createCampsiteRouter({ campsiteService }) {
-  const router = Router();
-
+export function addCampsiteRoutes(router, { campsiteService }) {
   router.get('/campsites', async (request, response) => {
     response.json(await campsiteService.searchCampsites(request.query));
   });
@@ -10,6 +6,4 @@ export function createCampsiteRouter({ campsiteService }) {
   router.get('/campsites/:id', async (request, response) => {
     response.json(await campsiteService.getCampsite(request.params.id));
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createChatRouter({ chatService }) {
-  const router = Router();
-
+export function addChatRoutes(router, { chatService }) {
   router.get('/campsites/:id/messages', async (request, response) => {
     const options = { ...request.query, viewerId: request.user?.id };
     response.json(await chatService.listMessages(request.params.id, options));
@@ -13,6 +10,4 @@ export function createChatRouter({ chatService }) {
     await chatService.deleteMessage(request.user.id, request.params.id);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,25 +1,16 @@
 import { createAuthorSubquery, createCampsiteSubquery } from '../../database/subqueries.js';
 
+const QUOTE_SUBQUERY = `(
+  select json_build_object(
+    'id', id, 'author', ${createAuthorSubquery('quote.user_id')}, 'text', text,
+    'sequence', sequence, 'revision', revision, 'hidden', hidden, 'deleted', deleted)
+  from chat_messages as quote where id = message.reply_to_id)`;
+
 function selectMessages(database) {
-  return database('chatMessages as message')
-    .leftJoin('users as author', (join) =>
-      join.on('author.id', 'message.userId').onNull('author.deletedAt'),
-    )
-    .leftJoin('chatMessages as quote', 'quote.id', 'message.replyToId')
-    .leftJoin('users as quoteAuthor', (join) =>
-      join.on('quoteAuthor.id', 'quote.userId').onNull('quoteAuthor.deletedAt'),
-    )
-    .select('message.*', {
-      authorId: 'author.id',
-      authorNickname: 'author.nickname',
-      quoteAuthorId: 'quoteAuthor.id',
-      quoteAuthorNickname: 'quoteAuthor.nickname',
-      quoteText: 'quote.text',
-      quoteSequence: 'quote.sequence',
-      quoteRevision: 'quote.revision',
-      quoteHidden: 'quote.hidden',
-      quoteDeleted: 'quote.deleted',
-    });
+  return database('chatMessages as message').select('*', {
+    author: database.raw(createAuthorSubquery('message.user_id')),
+    replyTo: database.raw(QUOTE_SUBQUERY),
+  });
 }
 
 function selectRoomMessages(database, campsiteId, excludedUserIds) {

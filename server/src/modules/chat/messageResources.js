@@ -1,17 +1,5 @@
-function toAuthor(id, nickname) {
-  return id ? { id, nickname } : null;
-}
-
-function toQuote(row) {
-  return {
-    id: row.replyToId,
-    author: toAuthor(row.quoteAuthorId, row.quoteAuthorNickname),
-    text: row.quoteHidden ? null : row.quoteText,
-    sequence: row.quoteSequence,
-    revision: row.quoteRevision,
-    hidden: row.quoteHidden,
-    deleted: row.quoteDeleted,
-  };
+function getVisibleText({ text, hidden }) {
+  return hidden ? null : text;
 }
 
 /** Every response and frame is built here, so hidden text is withheld in one place. */
@@ -20,10 +8,10 @@ export function toChatMessage(row) {
     id: row.id,
     campsiteId: row.campsiteId,
     clientMessageId: row.clientMessageId,
-    userId: row.authorId,
-    author: toAuthor(row.authorId, row.authorNickname),
-    text: row.hidden ? null : row.text,
-    replyTo: row.replyToId ? toQuote(row) : null,
+    userId: row.author?.id ?? null,
+    author: row.author,
+    text: getVisibleText(row),
+    replyTo: row.replyTo && { ...row.replyTo, text: getVisibleText(row.replyTo) },
     sequence: row.sequence,
     revision: row.revision,
     hidden: row.hidden,

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createChecklistRouter({ checklistService }) {
-  const router = Router();
-
+export function addChecklistRoutes(router, { checklistService }) {
   router.get('/checklists', requireMember, async (request, response) => {
     response.json({ items: await checklistService.listChecklists(request.user.id) });
   });
@@ -17,6 +14,4 @@ export function createChecklistRouter({ checklistService }) {
     await checklistService.deleteChecklist(request.user.id, request.params.id, request.query);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { createAuthorSubquery } from '../../database/subqueries.js';
+import { createAuthorSubquery, createBlockCondition } from '../../database/subqueries.js';
 
 const POST_SUBQUERY = `(select json_build_object('id', id, 'title', title, 'isHidden', hidden)
   from posts where id = comments.post_id)`;
@@ -22,8 +22,9 @@ const IS_LISTED = `(
   )
 )`;
 
-export function listComments(database, postId, { after, limit }) {
+export function listComments(database, postId, { viewerId = null, after, limit }) {
   const comments = selectComments(database)
+    .select({ isAuthorBlocked: database.raw(createBlockCondition('comments.user_id'), [viewerId]) })
     .where('comments.postId', postId)
     .whereRaw(IS_LISTED, { postId })
     .orderBy(['comments.threadNumber', 'comments.sequenceNumber'])

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireContributor, requireMember } from '../../middleware/authentication.js';
 
-export function createCommentRouter({ commentService }) {
-  const router = Router();
-
+export function addCommentRoutes(router, { commentService }) {
   router.get('/posts/:id/comments', async (request, response) => {
     const options = { ...request.query, viewerId: request.user?.id };
     response.json(await commentService.listComments(request.params.id, options));
@@ -22,6 +19,4 @@ export function createCommentRouter({ commentService }) {
     await commentService.deleteComment(request.user.id, request.params.id);
     response.status(204).end();
   });
-
-  return router;
 }

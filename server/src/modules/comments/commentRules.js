@@ -1,14 +1,14 @@
 import { uniqBy } from 'lodash-es';
 
-function getStatus(row, blockedUserIds) {
+function getStatus(row) {
   if (row.deletedAt) return 'deleted';
   if (row.hidden) return 'hidden';
-  return blockedUserIds.includes(row.userId) ? 'blocked' : 'visible';
+  return row.isAuthorBlocked ? 'blocked' : 'visible';
 }
 
 /** Returns the Comment resource. One that is not visible keeps only its position in the thread. */
-export function toComment(row, blockedUserIds = []) {
-  const status = getStatus(row, blockedUserIds);
+export function toComment(row) {
+  const status = getStatus(row);
   const { text = null, author = null, parentAuthor = null } = status === 'visible' ? row : {};
   return {
     id: row.id,

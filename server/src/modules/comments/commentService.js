@@ -92,10 +92,13 @@ export function createCommentService(services) {
     async listComments(postId, { viewerId, cursor, limit }) {
       const after = decodeCursor(cursor, ['integer', 'integer']);
       await postService.assertReadable(postId, viewerId);
-      const rows = await commentQueries.listComments(database, postId, { after, limit: limit + 1 });
+      const rows = await commentQueries.listComments(database, postId, {
+        viewerId,
+        after,
+        limit: limit + 1,
+      });
       const page = createPage(rows, limit, (row) => [row.threadNumber, row.sequenceNumber]);
-      const blockedUserIds = viewerId ? await blockService.listBlockedUserIds(viewerId) : [];
-      return { ...page, items: page.items.map((row) => toComment(row, blockedUserIds)) };
+      return { ...page, items: page.items.map(toComment) };
     },
 
     /** A reply to a reply joins the same thread, so threads have one level. */

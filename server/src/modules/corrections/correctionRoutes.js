@@ -1,13 +1,10 @@
-import { Router } from 'express';
 import {
   requireContributor,
   requireMember,
   requireModerator,
 } from '../../middleware/authentication.js';
 
-export function createCorrectionRouter({ correctionService }) {
-  const router = Router();
-
+export function addCorrectionRoutes(router, { correctionService }) {
   router.post('/corrections', requireContributor, async (request, response) => {
     const correction = await correctionService.createCorrection(request.user.id, request.body);
     response.status(201).json(correction);
@@ -29,6 +26,4 @@ export function createCorrectionRouter({ correctionService }) {
     await correctionService.reviewCorrection(request.user.id, request.params.id, request.body);
     response.status(204).end();
   });
-
-  return router;
 }

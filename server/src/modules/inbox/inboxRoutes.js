@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createInboxRouter({ inboxService }) {
-  const router = Router();
-
+export function addInboxRoutes(router, { inboxService }) {
   router.get('/inbox', requireMember, async (request, response) => {
     response.json(await inboxService.listInboxItems(request.user.id, request.query));
   });
@@ -21,6 +18,4 @@ export function createInboxRouter({ inboxService }) {
     await inboxService.markItemRead(request.user.id, request.params.id);
     response.status(204).end();
   });
-
-  return router;
 }

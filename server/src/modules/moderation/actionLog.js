@@ -4,16 +4,12 @@ import * as moderationQueries from './moderationQueries.js';
 
 const MAX_EXCERPT_LENGTH = 140;
 
-/** The log stores ids only, so it keeps neither a deleted user's nickname nor deleted text. */
-export function createActionLog({ database, clock, reportService }) {
-  async function toActions(rows) {
-    const targetsById = await reportService.getTargetsById(rows.filter((row) => row.targetId));
-    return rows.map((row) => {
-      const text = targetsById.get(row.targetId)?.content.text;
-      return { ...row, excerpt: text ? truncate(text, { length: MAX_EXCERPT_LENGTH }) : null };
-    });
-  }
+function toAction(row) {
+  return { ...row, excerpt: row.excerpt && truncate(row.excerpt, { length: MAX_EXCERPT_LENGTH }) };
+}
 
+/** The log stores ids only, so it keeps neither a deleted user's nickname nor deleted text. */
+export function createActionLog({ database, clock }) {
   return {
     /** `action` is `{ kind, moderatorId }` with the ids of the user, campsite or target affected. */
     recordAction(transaction, action) {
@@ -25,7 +21,7 @@ export function createActionLog({ database, clock, reportService }) {
       const [beforeId] = decodeCursor(cursor, ['integer']) ?? [];
       const rows = await moderationQueries.listActions(database, { beforeId, limit: limit + 1 });
       const page = createPage(rows, limit, (row) => [row.id]);
-      return { ...page, items: await toActions(page.items) };
+      return { ...page, items: page.items.map(toAction) };
     },
   };
 }

@@ -1,9 +1,9 @@
-import { Router } from 'express';
 import { requireModerator } from '../../middleware/authentication.js';
 
-export function createModerationRouter({ moderationService, reportService, correctionService }) {
-  const router = Router();
-
+export function addModerationRoutes(
+  router,
+  { moderationService, reportService, correctionService },
+) {
   router.get('/moderation/queue-counts', requireModerator, async (_request, response) => {
     response.json({
       openCaseCount: await reportService.countOpenCases(),
@@ -41,6 +41,4 @@ export function createModerationRouter({ moderationService, reportService, corre
   router.get('/moderation/actions', requireModerator, async (request, response) => {
     response.json(await moderationService.listActions(request.query));
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { raw, Router } from 'express';
+import { raw } from 'express';
 import { createRateLimiter } from '../../database/rateLimiter.js';
 import { ApiError } from '../../errors.js';
 import { requireContributor } from '../../middleware/authentication.js';
@@ -16,8 +16,7 @@ function readPhotoBody(request, response, next) {
   });
 }
 
-export function createPhotoRouter({ photoService, database }) {
-  const router = Router();
+export function addPhotoRoutes(router, { photoService, database }) {
   const uploadRateLimiter = createRateLimiter(database, UPLOAD_RATE_LIMIT);
 
   async function limitUploads(request, _response, next) {
@@ -46,6 +45,4 @@ export function createPhotoRouter({ photoService, database }) {
 
   router.get('/photos/:id', createDownloadHandler('image'));
   router.get('/photos/:id/thumbnail', createDownloadHandler('thumbnail'));
-
-  return router;
 }

@@ -2,7 +2,7 @@ import { isUndefined, omitBy } from 'lodash-es';
 import { IS_AUTHOR_BLOCKED, selectPostSummaries } from './postQueries.js';
 import { createTsquery } from './postSearch.js';
 
-const SEARCH_SCAN_ROW_COUNT = 1000;
+const SEARCH_SCAN_ROW_COUNT = 2500;
 
 function applyFilters(builder, filters) {
   const { viewerId, kind, topic, campsiteId, maxCookMinutes, query, isOwn } = filters;
@@ -34,21 +34,25 @@ export function listLatestPosts(database, filters, page) {
  * of a rare prefix and would scan the whole table in order. So the ordered scan is bounded, and a
  * query that it cannot satisfy is rare enough for the GIN index.
  */
-export async function searchLatestPosts(database, filters, page) {
+export function searchLatestPosts(database, filters, page) {
   const scanStart =
     page.after?.[0] ?? database('posts').where('kind', filters.kind).max('sequenceNumber');
-  const recentPosts = await listLatestPosts(database, filters, page).whereRaw(
-    `sequence_number >= ? - ${SEARCH_SCAN_ROW_COUNT}`,
-    [scanStart],
-  );
-  if (recentPosts.length === page.limit) return recentPosts;
+  const scanEnd = database.raw(`? - ${SEARCH_SCAN_ROW_COUNT}`, [scanStart]);
+  const selectIds = () => database('posts').select('id').modify(applyLatestPage, filters, page);
 
-  const postIds = database('posts')
-    .select('id')
-    .modify(applyLatestPage, filters, page)
-    // No index provides the order of an expression, which rules out the ordered scan.
+  const recentIds = selectIds()
+    .where('sequenceNumber', '>=', scanEnd)
+    .orderBy('sequenceNumber', 'desc');
+  // No index covers the expression, which leaves the planner only the GIN index.
+  const olderIds = selectIds()
+    .whereRaw('sequence_number + 0 < ?', [scanEnd])
     .orderByRaw('sequence_number + 0 desc');
-  return selectNewestFirst(database, filters.viewerId).whereIn('id', postIds);
+  // PostgreSQL runs the second query only when the first does not fill the page.
+  return selectNewestFirst(database, filters.viewerId).whereRaw('id in (? union all ? limit ?)', [
+    recentIds,
+    olderIds,
+    page.limit,
+  ]);
 }
 
 /** The net number of likes that each post has gained since `:rankedAt`. */

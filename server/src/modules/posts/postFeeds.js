@@ -46,8 +46,10 @@ export function createPostFeeds({ database, clock, campsiteService }) {
     },
 
     async listCampsitePosts(campsiteId, { viewerId, cursor, limit }) {
-      await campsiteService.getCampsite(campsiteId);
-      return listPosts({ campsiteId, viewerId, cursor, limit });
+      const page = await listPosts({ campsiteId, viewerId, cursor, limit });
+      // Only an empty page can mean that the campsite does not exist.
+      if (page.items.length === 0) await campsiteService.getCampsite(campsiteId);
+      return page;
     },
   };
 }

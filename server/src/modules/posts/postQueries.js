@@ -1,5 +1,6 @@
 import {
   createAuthorSubquery,
+  createBlockCondition,
   createCampsiteSubquery,
   createPhotosSubquery,
 } from '../../database/subqueries.js';
@@ -19,12 +20,7 @@ const SUMMARY_COLUMNS = `
   (select count(*) > 0 from post_likes
     where post_id = posts.id and user_id = ? and removed_at is null) as is_liked`;
 
-/**
- * The parameter is the viewer's id. This subquery runs once, whereas `exists` would rescan blocks
- * for each candidate post.
- */
-export const IS_AUTHOR_BLOCKED =
-  '(user_id in (select blocked_id from blocks where blocker_id = ?)) is true';
+export const IS_AUTHOR_BLOCKED = createBlockCondition('posts.user_id');
 
 function toRow(database, content) {
   const searchVector = database.raw('array_to_tsvector(?::text[])', [createSearchLexemes(content)]);

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireContributor, requireMember } from '../../middleware/authentication.js';
 
-export function createPostRouter({ postService }) {
-  const router = Router();
-
+export function addPostRoutes(router, { postService }) {
   router.get('/posts', async (request, response) => {
     response.json(await postService.listPosts({ ...request.query, viewerId: request.user?.id }));
   });
@@ -43,6 +40,4 @@ export function createPostRouter({ postService }) {
   router.delete('/posts/:id/like', requireMember, async (request, response) => {
     response.json(await postService.setLiked(request.user.id, request.params.id, false));
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireMember } from '../../middleware/authentication.js';
 
-export function createPushTokenRouter({ pushTokenService }) {
-  const router = Router();
-
+export function addPushTokenRoutes(router, { pushTokenService }) {
   router.put('/me/push-token', requireMember, async (request, response) => {
     const { body, sessionId, user } = request;
     await pushTokenService.registerPushToken({ ...body, sessionId, userId: user.id });
@@ -14,6 +11,4 @@ export function createPushTokenRouter({ pushTokenService }) {
     await pushTokenService.deleteSessionPushToken(request.sessionId);
     response.status(204).end();
   });
-
-  return router;
 }

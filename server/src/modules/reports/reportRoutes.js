@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { requireContributor } from '../../middleware/authentication.js';
 
-export function createReportRouter({ reportService }) {
-  const router = Router();
-
+export function addReportRoutes(router, { reportService }) {
   router.post('/reports', requireContributor, async (request, response) => {
     response.status(201).json(await reportService.createReport(request.user.id, request.body));
   });
-
-  return router;
 }

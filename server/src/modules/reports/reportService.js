@@ -80,10 +80,6 @@ export function createReportService(services) {
       return reportQueries.countOpenCases(database);
     },
 
-    getTargetsById(references) {
-      return reportTargets.getTargetsById(database, references);
-    },
-
     createReport(reporterId, { targetType, targetId, reason }) {
       return database.transaction(async (transaction) => {
         await reportQueries.lockTarget(transaction, targetId);

@@ -1,11 +1,8 @@
-import { Router } from 'express';
 import { ApiError } from '../../errors.js';
 
 const HEALTH_QUERY_TIMEOUT_MS = 2000;
 
-export function createSystemRouter({ config, database }) {
-  const router = Router();
-
+export function addSystemRoutes(router, { config, database }) {
   router.get('/health', async (_request, response) => {
     try {
       await database.raw('select 1').timeout(HEALTH_QUERY_TIMEOUT_MS);
@@ -18,6 +15,4 @@ export function createSystemRouter({ config, database }) {
   router.get('/support-contact', (_request, response) => {
     response.json({ email: config.supportEmail ?? null });
   });
-
-  return router;
 }

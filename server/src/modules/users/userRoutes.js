@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { requireSignIn } from '../../middleware/authentication.js';
 
-export function createUserRouter({ userService }) {
-  const router = Router();
-
+export function addUserRoutes(router, { userService }) {
   router.get('/me', requireSignIn, (request, response) => {
     response.json(request.user);
   });
@@ -11,6 +8,4 @@ export function createUserRouter({ userService }) {
   router.patch('/me', requireSignIn, async (request, response) => {
     response.json(await userService.updateProfile(request.user.id, request.body));
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
-import { Router } from 'express';
 import { getClientKey } from '../../utils/clientKey.js';
+import { sendEncodedJson } from '../../utils/encodedJson.js';
 
-export function createWeatherRouter({ weatherService }) {
-  const router = Router();
-
+export function addWeatherRoutes(router, { weatherService }) {
   router.get('/campsites/:id/weather', async (request, response) => {
-    response.json(await weatherService.getForecast(request.params.id, getClientKey(request)));
+    const clientKey = getClientKey(request);
+    const forecast = await weatherService.getEncodedForecast(request.params.id, clientKey);
+    sendEncodedJson(request, response, forecast);
   });
-
-  return router;
 }

@@ -1,6 +1,7 @@
 import { toWindyPoint } from '../../adapters/windyClient.js';
 import { ApiError } from '../../errors.js';
 import { createAsyncCache } from '../../utils/asyncCache.js';
+import { encodeJson } from '../../utils/encodedJson.js';
 import { createForecastCache } from './forecastCache.js';
 import { createDailyForecasts, createHourlyForecasts, HOUR_MS } from './forecastConversion.js';
 import { createRequestBudget } from './requestBudget.js';
@@ -8,7 +9,7 @@ import { parseWindyResponse } from './windyResponse.js';
 
 const FORECAST_HOUR_COUNT = 72;
 const OUTLOOK_DAY_COUNT = 7;
-const MAX_CACHED_CONVERSION_COUNT = 1000;
+const MAX_CACHED_RESPONSE_COUNT = 1000;
 
 function convertSteps(steps, currentTime) {
   return {
@@ -21,7 +22,7 @@ export function createWeatherService(services) {
   const { database, clock, logger, windyClient, campsiteService } = services;
   const requestBudget = createRequestBudget(services);
   const forecastCache = createForecastCache({ database, clock, logger, requestBudget, fetchSteps });
-  const conversionCache = createAsyncCache({ max: MAX_CACHED_CONVERSION_COUNT });
+  const responseCache = createAsyncCache({ max: MAX_CACHED_RESPONSE_COUNT });
 
   async function fetchSteps(point) {
     return parseWindyResponse(await windyClient.fetchPointForecast(point));
@@ -29,7 +30,7 @@ export function createWeatherService(services) {
 
   return {
     /** A Windy request that this call causes counts against the budget of `clientKey`. */
-    async getForecast(campsiteId, clientKey) {
+    async getEncodedForecast(campsiteId, clientKey) {
       const point = toWindyPoint(await campsiteService.getCampsite(campsiteId));
       const entry = await forecastCache.getEntry(point, clientKey);
       const currentTime = clock.getCurrentTime();
@@ -38,16 +39,11 @@ export function createWeatherService(services) {
       }
 
       const { steps, fetchedAt, isStale } = entry;
-      const keyParts = [
-        point.lat,
-        point.lng,
-        fetchedAt.getTime(),
-        Math.floor(currentTime / HOUR_MS),
-      ];
-      const forecasts = await conversionCache.getValue(keyParts.join('/'), () =>
-        convertSteps(steps, currentTime),
+      const epochHour = Math.floor(currentTime / HOUR_MS);
+      const key = [point.lat, point.lng, fetchedAt.getTime(), isStale, epochHour].join('/');
+      return responseCache.getValue(key, () =>
+        encodeJson({ ...convertSteps(steps, currentTime), fetchedAt, isStale }),
       );
-      return { ...forecasts, fetchedAt, isStale };
     },
 
     /**

@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { getClientKey } from '../../utils/clientKey.js';
 import { sendEncodedJson } from '../../utils/encodedJson.js';
 
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=86400, immutable';
 
-export function createWeatherMapRouter({ weatherMapService }) {
-  const router = Router();
-
+export function addWeatherMapRoutes(router, { weatherMapService }) {
   router.get('/map/tiles/:version/:layer/:epochHour/:z/:x/:y.png', async (request, response) => {
     // Unlike request.params, pathParams holds the integers that the validator parsed.
     const { pathParams } = request.openapi;
@@ -30,6 +27,4 @@ export function createWeatherMapRouter({ weatherMapService }) {
   router.get('/map/marker-matches', async (request, response) => {
     sendEncodedJson(request, response, await weatherMapService.getMarkerMatches(request.query));
   });
-
-  return router;
 }

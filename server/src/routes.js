@@ -1,0 +1,53 @@
+import { Router } from 'express';
+import { addAccountDeletionRoutes } from './modules/accountDeletion/accountDeletionRoutes.js';
+import { addAlertRoutes } from './modules/alerts/alertRoutes.js';
+import { addAuthRoutes } from './modules/auth/authRoutes.js';
+import { addAvailabilityRoutes } from './modules/availability/availabilityRoutes.js';
+import { addBlockRoutes } from './modules/blocks/blockRoutes.js';
+import { addBookingFeedRoutes } from './modules/bookingFeeds/bookingFeedRoutes.js';
+import { addBookmarkRoutes } from './modules/bookmarks/bookmarkRoutes.js';
+import { addCampsiteEditorRoutes } from './modules/campsiteEditor/campsiteEditorRoutes.js';
+import { addCampsiteRoutes } from './modules/campsites/campsiteRoutes.js';
+import { addChatRoutes } from './modules/chat/chatRoutes.js';
+import { addChecklistRoutes } from './modules/checklists/checklistRoutes.js';
+import { addCommentRoutes } from './modules/comments/commentRoutes.js';
+import { addCorrectionRoutes } from './modules/corrections/correctionRoutes.js';
+import { addInboxRoutes } from './modules/inbox/inboxRoutes.js';
+import { addModerationRoutes } from './modules/moderation/moderationRoutes.js';
+import { addPhotoRoutes } from './modules/photos/photoRoutes.js';
+import { addPostRoutes } from './modules/posts/postRoutes.js';
+import { addPushTokenRoutes } from './modules/pushTokens/pushTokenRoutes.js';
+import { addReportRoutes } from './modules/reports/reportRoutes.js';
+import { addSystemRoutes } from './modules/system/systemRoutes.js';
+import { addUserRoutes } from './modules/users/userRoutes.js';
+import { addWeatherRoutes } from './modules/weather/weatherRoutes.js';
+import { addWeatherMapRoutes } from './modules/weatherMap/weatherMapRoutes.js';
+
+/** All modules share one router: each router that a request passes costs an event loop iteration. */
+export function createApiRouter(services) {
+  const router = Router();
+  addSystemRoutes(router, services);
+  addUserRoutes(router, services);
+  addAuthRoutes(router, services);
+  addPhotoRoutes(router, services);
+  addBlockRoutes(router, services);
+  addCampsiteRoutes(router, services);
+  addBookmarkRoutes(router, services);
+  addChecklistRoutes(router, services);
+  addWeatherRoutes(router, services);
+  addWeatherMapRoutes(router, services);
+  addInboxRoutes(router, services);
+  addPushTokenRoutes(router, services);
+  addBookingFeedRoutes(router, services);
+  addAvailabilityRoutes(router, services);
+  addAlertRoutes(router, services);
+  addChatRoutes(router, services);
+  addPostRoutes(router, services);
+  addCommentRoutes(router, services);
+  addReportRoutes(router, services);
+  addModerationRoutes(router, services);
+  addCampsiteEditorRoutes(router, services);
+  addCorrectionRoutes(router, services);
+  addAccountDeletionRoutes(router, services);
+  return router;
+}
