@@ -36,6 +36,12 @@ function deleteAccount(query = {}) {
   return requestAs(member).delete('/me').query(query).expect(204);
 }
 
+function runPurgeJobAt(time) {
+  testServer.clock.setCurrentTime(time);
+  const [purgeJob] = createAccountDeletionJobs(testServer);
+  return purgeJob.runJob();
+}
+
 async function listItemsAsGuest(path) {
   return (await requestAsGuest().get(path).expect(200)).body.items;
 }
@@ -104,6 +110,29 @@ test('frees the nickname', async () => {
   expect(response.status).toBe(200);
 });
 
+describe('a suspended member', () => {
+  beforeEach(async () => {
+    await testServer.userService.setSuspended(testServer.database, member.id, true);
+    await deleteAccount();
+  });
+
+  test('is still suspended in an account created 27 days later', async () => {
+    await runPurgeJobAt('2027-06-10T10:00:00+09:00');
+
+    expect(await signInAs(SUBJECT)).toMatchObject({ nickname: null, isSuspended: true });
+  });
+
+  test('starts without the suspension 29 days later', async () => {
+    await runPurgeJobAt('2027-06-12T10:00:00+09:00');
+
+    expect((await signInAs(SUBJECT)).isSuspended).toBe(false);
+  });
+
+  test('leaves no table with the provider id', async () => {
+    expect(await listTablesContaining([SUBJECT])).toEqual([]);
+  });
+});
+
 describe('a member with a post, a comment and a chat message', () => {
   let photo;
   let post;
@@ -154,12 +183,6 @@ describe('a member with a post, a comment and a chat message', () => {
   });
 
   describe('the purge', () => {
-    function runPurgeJobAt(time) {
-      testServer.clock.setCurrentTime(time);
-      const [purgeJob] = createAccountDeletionJobs(testServer);
-      return purgeJob.runJob();
-    }
-
     beforeEach(async () => {
       const agent = requestAs(member);
       await createVacancyAlert({ member, campsite });

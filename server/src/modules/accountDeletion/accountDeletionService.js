@@ -2,6 +2,8 @@ import { addDuration } from '../../utils/seoulTime.js';
 
 /** A request or job that read the user just before the deletion can still reference its row. */
 const PURGE_DELAY_HOURS = 24;
+/** The purge runs daily, and nothing of an account may remain after 30 days. */
+const SUSPENSION_RETENTION_DAYS = 28;
 
 export function createAccountDeletionService({
   database,
@@ -32,9 +34,14 @@ export function createAccountDeletionService({
     },
 
     /** Foreign keys delete a purged user's private data and detach their public content. */
-    purgeDeletedAccounts() {
-      const cutoffTime = addDuration(clock.getCurrentTime(), { hours: -PURGE_DELAY_HOURS });
-      return userService.purgeUsersDeletedBefore(cutoffTime);
+    async purgeDeletedAccounts() {
+      const currentTime = clock.getCurrentTime();
+      await userService.purgeUsersDeletedBefore(
+        addDuration(currentTime, { hours: -PURGE_DELAY_HOURS }),
+      );
+      await userService.deleteRetainedSuspensionsBefore(
+        addDuration(currentTime, { days: -SUSPENSION_RETENTION_DAYS }),
+      );
     },
   };
 }

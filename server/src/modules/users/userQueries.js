@@ -1,6 +1,7 @@
-export async function upsertUser(database, { authProviderId, createdAt }) {
+/** Returns the existing row, unchanged, when a user has the `authProviderId`. */
+export async function upsertUser(database, fields) {
   const [row] = await database('users')
-    .insert({ authProviderId, createdAt })
+    .insert(fields)
     .onConflict('authProviderId')
     .merge(['authProviderId'])
     .returning('*');

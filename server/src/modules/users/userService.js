@@ -1,13 +1,21 @@
 import { ApiError } from '../../errors.js';
 import { normalizeNickname } from './nicknameRules.js';
+import * as retainedSuspensionQueries from './retainedSuspensionQueries.js';
 import * as userQueries from './userQueries.js';
 import { toUser } from './userResources.js';
 
 export function createUserService({ database, clock }) {
   return {
-    async findOrCreateUser(authProviderId) {
-      const createdAt = clock.getCurrentTime();
-      return toUser(await userQueries.upsertUser(database, { authProviderId, createdAt }));
+    findOrCreateUser(authProviderId) {
+      return database.transaction(async (transaction) => {
+        const createdAt = clock.getCurrentTime();
+        const wasSuspended = await retainedSuspensionQueries.deleteSuspension(
+          transaction,
+          authProviderId,
+        );
+        const fields = { authProviderId, createdAt, suspendedAt: wasSuspended ? createdAt : null };
+        return toUser(await userQueries.upsertUser(transaction, fields));
+      });
     },
 
     /** Returns null for a deleted user. */
@@ -45,11 +53,20 @@ export function createUserService({ database, clock }) {
 
     /** Without its authProviderId the row cannot sign in, so the next sign-in creates a new user. */
     async markUserDeleted(transaction, userId) {
-      await userQueries.updateUser(transaction, userId, {
-        authProviderId: null,
-        nickname: null,
-        deletedAt: clock.getCurrentTime(),
-      });
+      const deletedAt = clock.getCurrentTime();
+      const row = await userQueries.updateUser(transaction, userId, { deletedAt });
+      if (row.suspendedAt && row.authProviderId) {
+        await retainedSuspensionQueries.insertSuspension(
+          transaction,
+          row.authProviderId,
+          deletedAt,
+        );
+      }
+      await userQueries.updateUser(transaction, userId, { authProviderId: null, nickname: null });
+    },
+
+    deleteRetainedSuspensionsBefore(time) {
+      return retainedSuspensionQueries.deleteSuspensionsBefore(database, time);
     },
 
     purgeUsersDeletedBefore(time) {
