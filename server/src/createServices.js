@@ -38,7 +38,6 @@ export function createServices(dependencies) {
   services.weatherMapService = createWeatherMapService(services);
   services.inboxService = createInboxService(services);
   services.pushTokenService = createPushTokenService(services);
-  services.bookingFeedService = createBookingFeedService(services);
   services.availabilityService = createAvailabilityService(services);
   services.alertService = createAlertService(services);
   services.chatService = createChatService(services);
@@ -46,6 +45,7 @@ export function createServices(dependencies) {
   services.commentService = createCommentService(services);
   services.reportService = createReportService(services);
   services.moderationService = createModerationService(services);
+  services.bookingFeedService = createBookingFeedService(services);
   services.campsiteEditorService = createCampsiteEditorService(services);
   services.correctionService = createCorrectionService(services);
   services.accountDeletionService = createAccountDeletionService(services);

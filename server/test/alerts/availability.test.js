@@ -74,6 +74,17 @@ test('replaces the booking feeds, and stores a webcal link as https', async () =
   expect(body.items).toEqual([{ kind: 'icalendar', url: 'https://feeds.example/1', zone: 'A' }]);
 });
 
+test('records a change of the booking feeds in the activity log', async () => {
+  const moderator = await createTestModerator();
+
+  await putFeeds(moderator, [{ kind: 'json', url: 'https://feeds.example/1' }]);
+
+  const { body } = await requestAs(moderator).get('/moderation/actions');
+  expect(body.items).toMatchObject([
+    { kind: 'editCampsite', moderator: { id: moderator.id }, changedFields: ['bookingFeeds'] },
+  ]);
+});
+
 test.each([
   ['url_invalid', { kind: 'json', url: 'ftp://feeds.example/1' }],
   ['invalid_request', { kind: 'icalendar', url: 'https://feeds.example/1' }],

@@ -6,7 +6,11 @@ export function addBookingFeedRoutes(router, { bookingFeedService }) {
   });
 
   router.put('/campsites/:id/booking-feeds', requireModerator, async (request, response) => {
-    const items = await bookingFeedService.replaceFeeds(request.params.id, request.body.items);
+    const items = await bookingFeedService.replaceFeeds(
+      request.params.id,
+      request.body.items,
+      request.user.id,
+    );
     response.json({ items });
   });
 }

@@ -17,7 +17,7 @@ function normalizeFeed({ kind, url, zone }, index) {
   };
 }
 
-export function createBookingFeedService({ database, campsiteService }) {
+export function createBookingFeedService({ database, campsiteService, moderationService }) {
   return {
     async listFeeds(campsiteId) {
       await campsiteService.getCampsite(campsiteId);
@@ -26,12 +26,18 @@ export function createBookingFeedService({ database, campsiteService }) {
     },
 
     /** Stores a repeated URL once, so that its pitches are not counted twice. */
-    async replaceFeeds(campsiteId, requestedFeeds) {
+    async replaceFeeds(campsiteId, requestedFeeds, moderatorId) {
       await campsiteService.getCampsite(campsiteId);
       const feeds = uniqBy(requestedFeeds.map(normalizeFeed), 'url');
-      await database.transaction((transaction) =>
-        bookingFeedQueries.replaceFeeds(transaction, campsiteId, feeds),
-      );
+      await database.transaction(async (transaction) => {
+        await bookingFeedQueries.replaceFeeds(transaction, campsiteId, feeds);
+        await moderationService.recordAction(transaction, {
+          kind: 'editCampsite',
+          moderatorId,
+          campsiteId,
+          changedFields: ['bookingFeeds'],
+        });
+      });
       return feeds;
     },
   };
