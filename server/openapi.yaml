@@ -2009,6 +2009,7 @@ components:
           nights,
           zone,
           status,
+          countsTowardLimit,
           freeCount,
           freeZone,
           lastCheckedAt,
@@ -2026,6 +2027,7 @@ components:
         nights: { type: integer, nullable: true }
         zone: { $ref: '#/components/schemas/AlertZone' }
         status: { type: string, enum: [active, triggered, expired, cancelled] }
+        countsTowardLimit: { type: boolean, description: It is one of the user's 10 alerts. }
         freeCount:
           type: integer
           nullable: true

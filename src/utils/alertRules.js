@@ -16,9 +16,8 @@ const SATURDAY = 6;
 /** A YYYY-MM-DD date parses as UTC. */
 const getWeekday = (date) => new Date(date).getUTCDay();
 
-/** Counts the current alerts that the limit applies to: all but the triggered opening alerts. */
 export function countActiveAlerts(alerts) {
-  return alerts.filter(({ kind, status }) => kind === 'vacancy' || status === 'active').length;
+  return alerts.filter((alert) => alert.countsTowardLimit).length;
 }
 
 export function getCheckInRange(currentTime) {

@@ -13,6 +13,7 @@ export function createTestAlert({ campsite = createTestCampsite(), ...fields } =
     nights: 2,
     zone: null,
     status: 'active',
+    countsTowardLimit: true,
     freeCount: 0,
     freeZone: null,
     lastCheckedAt: '2027-05-14T09:58:00+09:00',

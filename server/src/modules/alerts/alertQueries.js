@@ -13,7 +13,7 @@ export function findAlert(database, conditions) {
   return database('alerts').where(conditions).first();
 }
 
-export function listCurrentAlerts(database, userId) {
+function selectUserAlerts(database, userId, statuses) {
   const unsentNotificationId = database('notifications')
     .select('id')
     .whereRaw('alert_id = alerts.id')
@@ -21,13 +21,15 @@ export function listCurrentAlerts(database, userId) {
   return database('alerts')
     .select('*', { unsentNotificationId })
     .where({ userId })
-    .whereIn('status', CURRENT_STATUSES);
+    .whereIn('status', statuses);
+}
+
+export function listCurrentAlerts(database, userId) {
+  return selectUserAlerts(database, userId, CURRENT_STATUSES);
 }
 
 export function listAlerts(database, userId, { scope, beforeSortKey, limit }) {
-  const query = database('alerts')
-    .where({ userId })
-    .whereIn('status', STATUSES_BY_SCOPE[scope])
+  const query = selectUserAlerts(database, userId, STATUSES_BY_SCOPE[scope])
     .orderByRaw('created_at desc, id desc')
     .limit(limit);
   if (beforeSortKey) query.whereRaw('(created_at, id) < (?, ?)', beforeSortKey);

@@ -4,13 +4,18 @@ import { ApiError } from '../../errors.js';
 import { addDuration } from '../../utils/seoulTime.js';
 import { createAlertCreator } from './alertCreator.js';
 import * as alertQueries from './alertQueries.js';
-import { getExpiryThresholds } from './alertRules.js';
+import { countsTowardLimit, getExpiryThresholds } from './alertRules.js';
 import { deleteFinishedNotifications, discardUnsentNotifications } from './notificationQueries.js';
 import { createOpeningScheduler } from './openingScheduler.js';
 import { createPushDispatcher } from './pushDispatcher.js';
 import { createVacancyChecker } from './vacancyChecker.js';
 
 const NOTIFICATION_RETENTION_DAYS = 7;
+
+function toAlert(row, campsite) {
+  const { hasSeenFull, notifiedOpensAt, unsentNotificationId, ...fields } = row;
+  return { campsite, countsTowardLimit: countsTowardLimit(row), ...fields };
+}
 
 export function createAlertService(services) {
   const { database, clock, campsiteService } = services;
@@ -21,10 +26,7 @@ export function createAlertService(services) {
 
   async function toAlerts(rows) {
     const campsitesById = await campsiteService.getCampsiteSummariesById(map(rows, 'campsiteId'));
-    return rows.map(({ hasSeenFull, notifiedOpensAt, unsentNotificationId, ...alert }) => ({
-      ...alert,
-      campsite: campsitesById.get(alert.campsiteId),
-    }));
+    return rows.map((row) => toAlert(row, campsitesById.get(row.campsiteId)));
   }
 
   async function cancelAlerts(transaction, conditions) {
