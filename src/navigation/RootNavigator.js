@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import PushNotificationHandler from '../components/alerts/PushNotificationHandler';
 import ChatConnections from '../components/chat/ChatConnections';
+import { ModalBackground, ModalProvider } from '../context/ModalContext';
 import { SignInProvider } from '../context/SignInContext';
 import { useCurrentUserSync } from '../hooks/useCurrentUserSync';
 import { useLanguageSync } from '../hooks/useLanguageSync';
@@ -25,18 +26,22 @@ export default function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={() => setIsReady(true)}>
       <SignInProvider isNavigationReady={isReady}>
-        <BottomSheetModalProvider>
-          <Stack.Navigator
-            screenOptions={{ headerShown: false, cardStyle: layout.fill, animation }}
-          >
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {stackRoutes.map(({ path, ...screenProps }) => (
-              <Stack.Screen key={screenProps.name} {...screenProps} />
-            ))}
-          </Stack.Navigator>
-          <ChatConnections />
-          {isReady && <PushNotificationHandler />}
-        </BottomSheetModalProvider>
+        <ModalProvider>
+          <BottomSheetModalProvider>
+            <ModalBackground>
+              <Stack.Navigator
+                screenOptions={{ headerShown: false, cardStyle: layout.fill, animation }}
+              >
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                {stackRoutes.map(({ path, ...screenProps }) => (
+                  <Stack.Screen key={screenProps.name} {...screenProps} />
+                ))}
+              </Stack.Navigator>
+            </ModalBackground>
+            <ChatConnections />
+            {isReady && <PushNotificationHandler />}
+          </BottomSheetModalProvider>
+        </ModalProvider>
       </SignInProvider>
     </NavigationContainer>
   );

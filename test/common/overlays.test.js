@@ -30,6 +30,23 @@ test('a dialog closes when a link opens another screen', async () => {
   expect(confirmButton).not.toBeOnTheScreen();
 });
 
+test.each([
+  ['sheet', /Language/],
+  ['dialog', 'Sign out'],
+])('a %s hides the screen behind it from screen readers', async (_kind, controlName) => {
+  await pressControl(controlName);
+
+  expect(screen.queryByRole('button', { name: 'Privacy' })).toBeNull();
+});
+
+test('closing a sheet shows the screen to screen readers again', async () => {
+  await pressControl(/Language/);
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
 test('a dialog dismisses the keyboard', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useModalRegistration } from '../../context/ModalContext';
 import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { colors, radii, spacing } from '../../styles/tokens';
 import AppText from './AppText';
@@ -26,6 +27,7 @@ export default function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   useScreenBlur(isOpen, onCancel);
+  useModalRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();

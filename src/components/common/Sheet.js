@@ -3,6 +3,7 @@ import { createContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalRegistration } from '../../context/ModalContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { layout } from '../../styles/layout';
@@ -49,6 +50,7 @@ export default function Sheet({ isOpen, onClose, title, footer, children }) {
   const closingStyle = !isOpen && styles.closing;
   useBackButton(isOpen, onClose);
   useScreenBlur(isOpen, onClose);
+  useModalRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
