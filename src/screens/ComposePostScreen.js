@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ContributorsOnly from '../components/common/ContributorsOnly';
 import ErrorState from '../components/common/ErrorState';
-import MembersOnly from '../components/common/MembersOnly';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import PostDetailSkeleton from '../components/community/PostDetailSkeleton';
@@ -30,7 +30,7 @@ export default function ComposePostScreen({ navigation, route }) {
     else navigation.replace('PostDetail', { postId: savedPost.id });
   }
 
-  if (member && post) {
+  if (member && !member.isSuspended && post) {
     return (
       <PostForm
         key={resetCount}
@@ -45,9 +45,9 @@ export default function ComposePostScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <MembersOnly reason="post">
+      <ContributorsOnly reason="post">
         {error ? <ErrorState error={error} onRetry={refetch} /> : <PostDetailSkeleton />}
-      </MembersOnly>
+      </ContributorsOnly>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ContributorsOnly from '../components/common/ContributorsOnly';
 import EmptyState from '../components/common/EmptyState';
 import ErrorState from '../components/common/ErrorState';
-import MembersOnly from '../components/common/MembersOnly';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import CorrectionForm from '../components/corrections/CorrectionForm';
@@ -48,7 +48,7 @@ export default function CorrectionFormScreen({ navigation, route }) {
   return (
     <Screen edges={['top']}>
       <ScreenHeader title={t('corrections.form.title')} subtitle={campsite?.name} />
-      <MembersOnly reason="correction">{renderContent()}</MembersOnly>
+      <ContributorsOnly reason="correction">{renderContent()}</ContributorsOnly>
     </Screen>
   );
 }

@@ -182,3 +182,13 @@ test('reports a comment', async () => {
     targetId: comment.id,
   });
 });
+
+test('a suspended member gets an explanation instead of the comment field', async () => {
+  const post = createTestPost();
+  mockPost(post, []);
+
+  await renderApp({ path: `posts/${post.id}`, member: { ...member, isSuspended: true } });
+
+  expect(screen.getByText(/suspended your account/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add a comment')).toBeNull();
+});

@@ -290,3 +290,12 @@ describe('a recipe', () => {
     expect(await screen.findByLabelText('Ingredient 1')).toHaveDisplayValue('Corn');
   });
 });
+
+test('a suspended member gets an explanation instead of the form', async () => {
+  await renderApp({ path: 'community', member: { ...member, isSuspended: true } });
+
+  await pressControl('Write a post');
+
+  expect(screen.getByText(/You can’t post/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});

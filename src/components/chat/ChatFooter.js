@@ -3,7 +3,7 @@ import { useSignIn } from '../../context/SignInContext';
 import { useMember } from '../../hooks/useMember';
 import Button from '../common/Button';
 import FooterBar from '../common/FooterBar';
-import Notice from '../common/Notice';
+import SuspensionNotice from '../common/SuspensionNotice';
 import ChatComposer from './ChatComposer';
 
 export default function ChatFooter({ room, inputRef }) {
@@ -13,9 +13,7 @@ export default function ChatFooter({ room, inputRef }) {
 
   function renderContent() {
     if (!member) return <Button label={t('chat.signIn')} onPress={() => runAsMember('chat')} />;
-    if (member.isSuspended) {
-      return <Notice icon="lock-closed-outline" message={t('errors.account_suspended')} />;
-    }
+    if (member.isSuspended) return <SuspensionNotice />;
     return <ChatComposer room={room} inputRef={inputRef} />;
   }
 

@@ -11,6 +11,7 @@ import Composer from '../common/Composer';
 import ErrorNotice from '../common/ErrorNotice';
 import FooterBar from '../common/FooterBar';
 import Notice from '../common/Notice';
+import SuspensionNotice from '../common/SuspensionNotice';
 import CommentReplyTarget from './CommentReplyTarget';
 
 /**
@@ -50,6 +51,14 @@ export default function CommentBar({ ref, postId, onSent }) {
           label={t('community.comments.signIn')}
           onPress={() => runAsMember('comment')}
         />
+      </FooterBar>
+    );
+  }
+
+  if (member.isSuspended) {
+    return (
+      <FooterBar>
+        <SuspensionNotice />
       </FooterBar>
     );
   }
