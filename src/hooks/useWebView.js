@@ -7,6 +7,8 @@ import { useOpenExternalUrl } from './useOpenWebPage';
 
 // A URL outside this list would bypass onShouldStartLoadWithRequest.
 const ORIGIN_WHITELIST = ['*'];
+/** Below this progress, a web view's first page is usually still blank. */
+const MIN_CONTENT_PROGRESS = 0.5;
 
 /** Returns the state and commands of a web view at `initialUrl`, and the props that connect it. */
 export function useWebView(initialUrl) {
@@ -17,6 +19,7 @@ export function useWebView(initialUrl) {
   const [instance, setInstance] = useState({ key: 0, source: { uri: initialUrl } });
   const [page, setPage] = useState({ url: initialUrl });
   const [progress, setProgress] = useState(0);
+  const [hasContent, setHasContent] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   function goBack() {
@@ -34,6 +37,7 @@ export function useWebView(initialUrl) {
     setInstance({ key: instance.key + 1, source: { uri: page.url } });
     setPage({ url: page.url });
     setProgress(0);
+    setHasContent(false);
     setHasFailed(false);
   }
 
@@ -65,6 +69,11 @@ export function useWebView(initialUrl) {
     }));
   }
 
+  function handleLoadProgress({ nativeEvent }) {
+    setProgress(nativeEvent.progress);
+    if (nativeEvent.progress >= MIN_CONTENT_PROGRESS) setHasContent(true);
+  }
+
   function handleError(event) {
     // Suppresses the library's own error view.
     event.preventDefault();
@@ -76,6 +85,7 @@ export function useWebView(initialUrl) {
   return {
     page,
     progress,
+    hasContent,
     hasFailed,
     goBack,
     goForward,
@@ -89,7 +99,7 @@ export function useWebView(initialUrl) {
       onShouldStartLoadWithRequest: handleRequest,
       onOpenWindow: handleOpenWindow,
       onNavigationStateChange: handleNavigationStateChange,
-      onLoadProgress: ({ nativeEvent }) => setProgress(nativeEvent.progress),
+      onLoadProgress: handleLoadProgress,
       onError: handleError,
       onRenderProcessGone: () => setHasFailed(true),
       onContentProcessDidTerminate: () => setHasFailed(true),

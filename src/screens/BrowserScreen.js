@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import BrowserHeader from '../components/browser/BrowserHeader';
 import Button from '../components/common/Button';
 import ComposerScreen from '../components/common/ComposerScreen';
@@ -16,9 +16,8 @@ export default function BrowserScreen({ route }) {
   const { t } = useTranslation();
   const { WebView } = useAdapters();
   const isOnline = useIsOnline();
-  const { page, progress, hasFailed, webViewKey, webViewProps, ...commands } = useWebView(
-    route.params.url,
-  );
+  const { page, progress, hasContent, hasFailed, webViewKey, webViewProps, ...commands } =
+    useWebView(route.params.url);
 
   return (
     <ComposerScreen>
@@ -32,8 +31,17 @@ export default function BrowserScreen({ route }) {
             {...webViewProps}
           />
         </View>
+        {!hasContent && !hasFailed && (
+          // A blank web view is white, which dazzles in the dark.
+          <ActivityIndicator
+            testID="page-loading"
+            size="large"
+            color={colors.accentBright}
+            style={[StyleSheet.absoluteFill, styles.overlay]}
+          />
+        )}
         {hasFailed && (
-          <View style={[StyleSheet.absoluteFill, styles.failure]}>
+          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
             <EmptyState
               scene="valley"
               icon={isOnline ? 'alert' : 'cloud-offline-outline'}
@@ -77,7 +85,7 @@ export default function BrowserScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  failure: { backgroundColor: colors.background },
+  overlay: { backgroundColor: colors.background },
   toolbar: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.md },
   openButton: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -134,3 +134,20 @@ test.each(['onError', 'onRenderProcessGone', 'onContentProcessDidTerminate'])(
     expect(screen.getByTestId('web-view')).toHaveProp('source', { uri: PAYMENT_URL });
   },
 );
+
+test('covers the blank web view while the first page loads', async () => {
+  await openBookingPage();
+
+  await emitWebViewEvent('onLoadProgress', { nativeEvent: { progress: 0.1 } });
+
+  expect(screen.getByTestId('page-loading')).toBeOnTheScreen();
+});
+
+test('keeps the first page visible while the next one loads', async () => {
+  await openBookingPage();
+  await emitWebViewEvent('onLoadProgress', { nativeEvent: { progress: 1 } });
+
+  await emitWebViewEvent('onLoadProgress', { nativeEvent: { progress: 0.1 } });
+
+  expect(screen.queryByTestId('page-loading')).toBeNull();
+});
