@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import InformationPage from '../components/account/InformationPage';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
-import { WINDY_URL } from '../components/weather/WindyAttribution';
+import { PROVIDER_URLS } from '../config/providerUrls';
 import { useOpenWebPage } from '../hooks/useOpenWebPage';
 
 const SOURCES = [
-  { name: 'campsites', icon: 'bonfire-outline', url: 'https://www.gocamping.or.kr' },
-  { name: 'weather', icon: 'flag-outline', url: WINDY_URL },
-  { name: 'mapTiles', icon: 'map-outline', url: 'https://www.mapbox.com/about/maps' },
-  { name: 'mapData', icon: 'earth-outline', url: 'https://www.openstreetmap.org/copyright' },
+  { name: 'campsites', icon: 'bonfire-outline', url: PROVIDER_URLS.goCamping },
+  { name: 'weather', icon: 'flag-outline', url: PROVIDER_URLS.windy },
+  { name: 'mapTiles', icon: 'map-outline', url: PROVIDER_URLS.mapbox },
+  { name: 'mapData', icon: 'earth-outline', url: PROVIDER_URLS.openStreetMap },
   { name: 'typeface', icon: 'text-outline', url: 'https://github.com/JulietaUla/Montserrat' },
   { name: 'icons', icon: 'shapes-outline', url: 'https://ionic.io/ionicons' },
   { name: 'framework', icon: 'code-slash-outline', url: 'https://github.com/expo/expo' },

@@ -201,6 +201,7 @@ describe('timeline', () => {
 });
 
 test.each([
+  ['Campsite data: Korea Tourism Organization', 'https://www.gocamping.or.kr'],
   ['Windy.com', 'https://www.windy.com'],
   ['© Mapbox', 'https://www.mapbox.com/about/maps'],
   ['© OpenStreetMap', 'https://www.openstreetmap.org/copyright'],

@@ -9,6 +9,7 @@ import { useListBookmarksQuery } from '../../services/bookmarksApi';
 import { selectBookmarks, selectBookmarksFetchedAt } from '../../store/bookmarksSlice';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import DataCredit from '../campsites/DataCredit';
 import ErrorNotice from '../common/ErrorNotice';
 import ErrorState from '../common/ErrorState';
 import ListSkeleton from '../common/ListSkeleton';
@@ -52,6 +53,7 @@ export default function BookmarkList() {
             style={styles.header}
           />
         }
+        ListFooterComponent={<DataCredit align="center" style={styles.credit} />}
         renderItem={({ item: bookmark }) => (
           <BookmarkRow campsite={bookmark.campsite} onRemove={() => removeBookmark(bookmark)} />
         )}
@@ -62,5 +64,6 @@ export default function BookmarkList() {
 
 const styles = StyleSheet.create({
   error: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  credit: { marginBottom: spacing.lg },
   header: { marginTop: spacing.xs, marginBottom: spacing.md },
 });

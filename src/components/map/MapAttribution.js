@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAPBOX_LOGO_URL, WINDY_LOGO_URL } from '../../config/environment';
+import { PROVIDER_URLS } from '../../config/providerUrls';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import ActionSheet from '../common/ActionSheet';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
+import ProviderLogo from '../common/ProviderLogo';
 import ScalePressable from '../common/ScalePressable';
-import { WINDY_URL } from '../weather/WindyAttribution';
 
-/** The links that Windy's and Mapbox's terms require. */
+/** The credits and links that the providers' terms require. */
 const ATTRIBUTION_LINKS = [
-  { labelKey: 'weather.attribution.source', url: WINDY_URL },
-  { labelKey: 'map.attribution.mapbox', url: 'https://www.mapbox.com/about/maps' },
-  { labelKey: 'map.attribution.openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
-  { labelKey: 'map.attribution.improve', url: 'https://www.mapbox.com/map-feedback' },
+  { labelKey: 'campsite.dataCredit', url: PROVIDER_URLS.goCamping },
+  { labelKey: 'weather.attribution.source', url: PROVIDER_URLS.windy },
+  { labelKey: 'map.attribution.mapbox', url: PROVIDER_URLS.mapbox },
+  { labelKey: 'map.attribution.openStreetMap', url: PROVIDER_URLS.openStreetMap },
+  { labelKey: 'map.attribution.improve', url: PROVIDER_URLS.mapboxFeedback },
 ];
 
 /** The providers' notices, as one button that opens their links. */
@@ -28,8 +31,12 @@ export default function MapAttribution({ style }) {
     <>
       <ScalePressable onPress={() => setIsSheetOpen(true)} style={[styles.button, style]}>
         <View style={styles.notices}>
-          <AppText {...textProps}>{t('weather.attribution.notice')}</AppText>
-          <View style={styles.mapNotice}>
+          <View style={styles.notice}>
+            <ProviderLogo url={WINDY_LOGO_URL} />
+            <AppText {...textProps}>{t('weather.attribution.notice')}</AppText>
+          </View>
+          <View style={styles.notice}>
+            <ProviderLogo url={MAPBOX_LOGO_URL} />
             <AppText {...textProps}>
               {t('map.attribution.mapbox')} {t('map.attribution.openStreetMap')}
             </AppText>
@@ -59,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     backgroundColor: colors.floatingBackground,
   },
-  mapNotice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  text: { fontSize: 10, lineHeight: 13 },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexGrow: 1, fontSize: 10, lineHeight: 13 },
 });

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { WINDY_LOGO_URL } from '../../config/environment';
+import { PROVIDER_URLS } from '../../config/providerUrls';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { colors, MIN_TOUCH_SIZE } from '../../styles/tokens';
 import { formatTimestamp } from '../../utils/seoulTime';
 import AppText from '../common/AppText';
+import ProviderLogo from '../common/ProviderLogo';
 import ScalePressable from '../common/ScalePressable';
-
-export const WINDY_URL = 'https://www.windy.com';
 
 /** The link and the sentence that Windy's terms require, with the time of the data. */
 export default function WindyAttribution({ fetchedAt }) {
@@ -19,9 +20,10 @@ export default function WindyAttribution({ fetchedAt }) {
     <ScalePressable
       role="link"
       pressedScale={0.98}
-      onPress={() => openWebPage(WINDY_URL)}
+      onPress={() => openWebPage(PROVIDER_URLS.windy)}
       style={styles.link}
     >
+      <ProviderLogo url={WINDY_LOGO_URL} />
       <AppText variant="caption" color={colors.secondaryText}>
         <AppText variant="caption" weight="bold">
           {t('weather.attribution.source')}
