@@ -50,12 +50,14 @@ export function useMapCamera(mapRef) {
       mapRef.current.animateToRegion(targetRegion, duration);
     },
 
-    /** Pans, without zooming, until `position` is between the toolbar and the sheet. */
+    /** Pans south, if need be, until the visible `position` is between the toolbar and the sheet. */
     showAboveSheet(position) {
       const clearance = Math.max((mapSize.height - SHEET_HEIGHT - topY) / 2, MIN_MARKER_CLEARANCE);
       const screenY = topY + clearance;
-      const { latitude, longitude } = createRegion({ position, zoom, mapSize, screenY });
-      mapRef.current.animateCamera({ center: { latitude, longitude } }, { duration });
+      const { latitude } = createRegion({ position, zoom, mapSize, screenY });
+      if (latitude >= region.latitude) return;
+      const center = { latitude, longitude: region.longitude };
+      mapRef.current.animateCamera({ center }, { duration });
     },
   };
 }

@@ -1,13 +1,15 @@
 import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import {
   useGetMarkerMatchesQuery,
   useGetMarkerValuesQuery,
   useListMapMarkersQuery,
 } from '../services/weatherMapApi';
+import { selectStoredCampsites } from '../store/campsiteCacheSlice';
 import { getHourDate } from '../utils/mapTimeline';
 import { CALM_WEATHER_LIMITS, filterMarkers } from '../utils/markerFilters';
 
-const EMPTY_MARKER_LIST = { catalogueVersion: undefined, markers: [] };
+const NO_MARKERS = [];
 
 /** The previous hour's or day's data stays while the next loads, so that markers do not blink. */
 function getDisplayedData({ isFetching, data, currentData }) {
@@ -17,10 +19,14 @@ function getDisplayedData({ isFetching, data, currentData }) {
 /**
  * Returns the `markers` that pass `filters`, and the `values` of `layer` by `markerIndex`.
  * `values` is undefined without weather, which also suspends `filters.isCalmWeatherOnly`.
+ * When the list cannot be loaded, the markers are the campsites stored on the phone.
  */
 export function useMapMarkers({ filters, layer, forecast, epochHour }) {
   const listQuery = useListMapMarkersQuery();
-  const { catalogueVersion, markers: allMarkers } = listQuery.data ?? EMPTY_MARKER_LIST;
+  const storedMarkers = useSelector((state) =>
+    listQuery.error && !listQuery.data ? selectStoredCampsites(state) : NO_MARKERS,
+  );
+  const { catalogueVersion, markers: allMarkers } = listQuery.data ?? { markers: storedMarkers };
   const hasWeather = Boolean(forecast && catalogueVersion);
   const isWeatherFiltered = hasWeather && Boolean(filters.isCalmWeatherOnly);
   const versions = [catalogueVersion, forecast?.version, forecast?.firstEpochHour];
@@ -62,6 +68,7 @@ export function useMapMarkers({ filters, layer, forecast, epochHour }) {
     markers,
     values: markerValues?.layer === layer ? markerValues.values : undefined,
     matchCount: isComplete ? markers.length : undefined,
+    hasStoredMarkersOnly: storedMarkers.length > 0,
     error: failedQuery?.error,
     refetch: failedQuery?.refetch,
   };

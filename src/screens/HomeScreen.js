@@ -20,7 +20,7 @@ import InboxButton from '../components/inbox/InboxButton';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useTagRefresh } from '../hooks/useTagRefresh';
 import { useUserLocation } from '../hooks/useUserLocation';
-import { selectCampsiteEntries } from '../store/campsiteCacheSlice';
+import { selectStoredCampsites } from '../store/campsiteCacheSlice';
 import { layout } from '../styles/layout';
 import { colors, spacing } from '../styles/tokens';
 import { formatSeoulTime } from '../utils/seoulTime';
@@ -29,7 +29,7 @@ export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const { position } = useUserLocation();
-  const viewedEntries = useSelector(selectCampsiteEntries);
+  const viewedCampsites = useSelector(selectStoredCampsites);
   const refreshControl = useTagRefresh(['Campsite', 'Alert']);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
@@ -53,10 +53,7 @@ export default function HomeScreen({ navigation }) {
           <SearchLauncher />
           <HomeAlertsSection />
           <NearbySection />
-          <CampsiteTileSection
-            title={t('home.recentlyViewed')}
-            campsites={viewedEntries.map((entry) => entry.campsite)}
-          />
+          <CampsiteTileSection title={t('home.recentlyViewed')} campsites={viewedCampsites} />
           <SectionHeader title={t('home.browseByLocation')} />
           <LocationTypeGrid onSelect={(type) => openSearch({ locationTypes: [type] })} />
           <CampsiteHighlights

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 import { campsitesApi } from '../services/campsitesApi';
 import { sessionEnded } from './sessionSlice';
@@ -38,7 +38,10 @@ export const campsiteCacheSlice = createSlice({
         state.entries = state.entries.filter((entry) => entry.campsite.id !== campsiteId);
       }),
   selectors: {
-    selectCampsiteEntries: (state) => state.entries,
+    selectStoredCampsites: createSelector(
+      (state) => state.entries,
+      (entries) => entries.map((entry) => entry.campsite),
+    ),
     selectCampsiteEntry: (state, campsiteId) =>
       state.entries.find((entry) => entry.campsite.id === campsiteId),
     selectRecentQueries: (state) => state.recentQueries,
@@ -46,5 +49,5 @@ export const campsiteCacheSlice = createSlice({
 });
 
 export const { querySaved, recentQueriesCleared } = campsiteCacheSlice.actions;
-export const { selectCampsiteEntries, selectCampsiteEntry, selectRecentQueries } =
+export const { selectCampsiteEntry, selectRecentQueries, selectStoredCampsites } =
   campsiteCacheSlice.selectors;

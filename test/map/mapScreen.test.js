@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { createTestCampsite } from '../support/factories';
 import { fakeAdapters } from '../support/fakeAdapters';
 import { setLocationPermission, setOnline } from '../support/fakeDevice';
 import {
@@ -12,7 +13,7 @@ import {
   renderMap,
 } from '../support/mapScreen';
 import { createProblemReply, listRequests, mockServer } from '../support/mockServer';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { advanceTime, pressControl, storeSlice } from '../support/renderApp';
 
 const GANGWON_MARKER = createTestMarker();
 const NEARBY_MARKER = createTestMarker({ lng: 128.75 });
@@ -205,6 +206,17 @@ describe('failures', () => {
     expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Campsite' })).toBeOnTheScreen();
     expect(listTileLayers()).toHaveLength(1);
+  });
+
+  test('shows the stored campsites when the marker list fails to load', async () => {
+    const entry = { campsite: createTestCampsite({ lat: 36.5, lng: 127.5 }), savedAt: Date.now() };
+    await storeSlice('campsiteCache', { entries: [entry], recentQueries: [] });
+    mockServer.onGet('/map/markers').networkError();
+
+    await renderMap();
+
+    expect(listMarkerLatitudes()).toEqual([36.5]);
+    expect(screen.getByText('Showing the ones you viewed recently.')).toBeOnTheScreen();
   });
 
   test('Retry loads a marker list that failed', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { createTestCampsite } from '../support/factories';
+import { fakeAdapters } from '../support/fakeAdapters';
 import {
   completeRegionChange,
   createTestMarker,
@@ -27,6 +28,24 @@ test('shows the campsite and requests its own forecast', async () => {
 
   expect(screen.getByRole('heading', { name: 'Cloud Ridge' })).toBeOnTheScreen();
   expect(listRequests('get', `/campsites/${campsite.id}/weather`)).toHaveLength(1);
+});
+
+test('pans south when the sheet would cover the marker', async () => {
+  mockMapServer({ markers: [{ ...GANGWON_MARKER, lat: 34.5 }] });
+  await renderMap();
+
+  await pressControl(/^Campsite/);
+
+  const [{ center }] = fakeAdapters.map.animateCamera.mock.lastCall;
+  expect(center.latitude).toBeLessThan(34.5);
+});
+
+test('does not pan when the marker is above the sheet', async () => {
+  await renderMap();
+
+  await pressControl(/^Campsite/);
+
+  expect(fakeAdapters.map.animateCamera).not.toHaveBeenCalled();
 });
 
 test('Details opens Campsite Detail', async () => {

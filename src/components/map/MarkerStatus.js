@@ -10,7 +10,7 @@ import { mapStyles } from './mapStyles';
 /** Explains why markers are missing. `mapMarkers` is the result of useMapMarkers. */
 export default function MarkerStatus({ mapMarkers, hasFilters, onClearFilters }) {
   const { t } = useTranslation();
-  const { matchCount, error, refetch } = mapMarkers;
+  const { matchCount, hasStoredMarkersOnly, error, refetch } = mapMarkers;
 
   if (error) {
     return (
@@ -18,7 +18,7 @@ export default function MarkerStatus({ mapMarkers, hasFilters, onClearFilters })
         role="alert"
         icon="alert-circle-outline"
         title={t('map.markers.failed')}
-        message={getErrorMessage(error)}
+        message={hasStoredMarkersOnly ? t('map.markers.storedOnly') : getErrorMessage(error)}
         action={{ label: t('common.retry'), onPress: () => refetch() }}
         style={mapStyles.floatingPanel}
       />
