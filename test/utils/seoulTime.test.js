@@ -9,7 +9,9 @@ test.each([
 });
 
 test("formats a Seoul time that the phone's zone skips for daylight saving", () => {
-  expect(formatSeoulTime('2027-03-14T02:30:00+09:00', 'dayMonthTime')).toBe('14 Mar, 02:30');
+  expect(formatSeoulTime('2027-03-14T02:30:00+09:00', 'dayMonthTime')).toBe(
+    '14\u00a0Mar,\u00a002:30',
+  );
 });
 
 test.each([

@@ -35,6 +35,7 @@ export default function BookmarkRow({ campsite, onRemove }) {
       renderRightActions={renderRemoveAction}
       onSwipeableOpen={onRemove}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.cardBackground}
     >
       <CampsiteCard campsite={campsite} />
     </Swipeable>
@@ -43,6 +44,8 @@ export default function BookmarkRow({ campsite, onRemove }) {
 
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.md, overflow: 'visible' },
+  // A pressed card is translucent, and the action would show through it.
+  cardBackground: { borderRadius: radii.card, backgroundColor: colors.background },
   action: {
     flex: 1,
     alignItems: 'flex-end',

@@ -9,6 +9,8 @@ import OfflineBanner from '../common/OfflineBanner';
 import CurrentGustPill from '../weather/CurrentGustPill';
 import RoomStatus from './RoomStatus';
 
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+
 /** The gust shares the second line, which leaves the whole first line to the campsite's name. */
 export default function ChatHeader({ room }) {
   const { t } = useTranslation();
@@ -19,12 +21,12 @@ export default function ChatHeader({ room }) {
       <View style={[layout.row, styles.content]}>
         <BackButton />
         <View style={layout.fill}>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="title" {...HEADER_TEXT_PROPS}>
             {campsite?.name ?? t('chat.title')}
           </AppText>
           <View style={styles.statusLine}>
-            <RoomStatus room={room} style={layout.fill} />
-            <CurrentGustPill campsiteId={room.campsiteId} />
+            <RoomStatus room={room} {...HEADER_TEXT_PROPS} style={layout.fill} />
+            <CurrentGustPill campsiteId={room.campsiteId} {...HEADER_TEXT_PROPS} />
           </View>
         </View>
       </View>

@@ -12,12 +12,12 @@ const COLORS_BY_STATUS = {
 };
 
 /** "Live · 12 here now", or why the room is not live. */
-export default function RoomStatus({ room: { status, participantCount }, style }) {
+export default function RoomStatus({ room: { status, participantCount }, ...textProps }) {
   const { t } = useTranslation();
   const hasCount = status === 'live' && participantCount !== null;
 
   return (
-    <AppText variant="caption" color={colors.secondaryText} style={style}>
+    <AppText variant="caption" color={colors.secondaryText} {...textProps}>
       <Icon name="ellipse" size={8} color={COLORS_BY_STATUS[status]} />{' '}
       {joinLabels([
         t(`chat.status.${status}`),

@@ -5,6 +5,9 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
+/** A text of at most this length fits beside the action on any phone. */
+const MAX_SHORT_TEXT_LENGTH = 20;
+
 /** An inline message. `tint` colours the whole notice; `action` is `{ label, onPress }`. */
 export default function Notice({
   icon = 'information-circle-outline',
@@ -19,10 +22,11 @@ export default function Notice({
     borderColor: applyOpacity(tint, 0.45),
     backgroundColor: applyOpacity(tint, 0.12),
   };
+  const isTextShort = [title, message].join('').length <= MAX_SHORT_TEXT_LENGTH;
 
   return (
     <View style={[styles.notice, tintStyle, style]} {...viewProps}>
-      <View style={[layout.row, styles.content]}>
+      <View style={[layout.row, styles.content, isTextShort && styles.shortContent]}>
         <Icon name={icon} color={tint ?? colors.info} />
         <View style={layout.fill}>
           {Boolean(title) && (
@@ -68,4 +72,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  shortContent: { flexBasis: 150 },
 });

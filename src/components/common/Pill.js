@@ -5,11 +5,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 /** A status or attribute label. It is not a control; see Chip. */
-export default function Pill({ label, color = colors.secondaryText, icon, style }) {
+export default function Pill({ label, color = colors.secondaryText, icon, style, ...textProps }) {
   return (
     <View style={[styles.pill, { backgroundColor: applyOpacity(color, 0.15) }, style]}>
       {icon && <Icon name={icon} size={11} color={color} />}
-      <AppText variant="badge" color={color} numberOfLines={1} style={layout.shrink}>
+      <AppText variant="badge" color={color} numberOfLines={1} style={layout.shrink} {...textProps}>
         {label}
       </AppText>
     </View>

@@ -10,7 +10,7 @@ export default function ScreenHeader({ title, subtitle, children }) {
     <View style={[layout.row, styles.header]}>
       <BackButton />
       <View style={layout.fill}>
-        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.05}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

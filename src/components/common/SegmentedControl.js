@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/layout';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 import AccentFill from './AccentFill';
 import AppText from './AppText';
@@ -29,8 +28,8 @@ export default function SegmentedControl({ segments, selectedValue, onSelect, st
                 weight={isSelected ? 'bold' : 'semiBold'}
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={1.3}
-                style={layout.shrink}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
               >
                 {label}
               </AppText>
@@ -63,8 +62,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.button,
     overflow: 'hidden',
   },
+  label: { flexShrink: 1, lineHeight: 16 },
 });

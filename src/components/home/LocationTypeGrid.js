@@ -31,6 +31,7 @@ export default function LocationTypeGrid({ onSelect }) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
               >
                 {t(`attributes.locationTypes.${locationType}`)}
               </AppText>

@@ -6,7 +6,7 @@ import Pill from '../common/Pill';
 import { getGustTextColor } from './weatherColors';
 
 /** The gust of the current hour. Renders nothing while it is unknown. */
-export default function CurrentGustPill({ campsiteId }) {
+export default function CurrentGustPill({ campsiteId, ...pillProps }) {
   const { t } = useTranslation();
   const { forecast } = useForecast(campsiteId);
   const windGust = forecast?.hourlyForecasts[0].windGust ?? null;
@@ -17,6 +17,7 @@ export default function CurrentGustPill({ campsiteId }) {
       icon={isStrongGust(windGust) ? 'warning' : 'flag'}
       color={getGustTextColor(windGust)}
       label={t('weather.currentGust', { speed: formatWholeWindSpeed(windGust) })}
+      {...pillProps}
     />
   );
 }

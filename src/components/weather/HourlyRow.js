@@ -60,6 +60,7 @@ function HourlyRow({ hour, isSelected }) {
             icon="warning"
             label={t('weather.strong')}
             color={colors.danger}
+            allowFontScaling={false}
             style={styles.warning}
           />
         ) : (
@@ -90,6 +91,6 @@ export const hourlyColumnStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   selectedRow: { backgroundColor: applyOpacity(colors.accent, 0.08) },
-  gustValue: { minWidth: 32 },
+  gustValue: { minWidth: 32, flexShrink: 0 },
   warning: { paddingHorizontal: 6, paddingVertical: 3 },
 });
