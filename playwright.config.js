@@ -1,18 +1,19 @@
 const { defineConfig } = require('@playwright/test');
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
-const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
+const PHONES = {
+  'en-390': { locale: 'en-GB', viewport: { width: 390, height: 844 } },
+  'en-320': { locale: 'en-GB', viewport: { width: 320, height: 640 } },
+  'ko-390': { locale: 'ko-KR', viewport: { width: 390, height: 844 } },
+  'ko-320': { locale: 'ko-KR', viewport: { width: 320, height: 640 } },
+  'en-430': { locale: 'en-GB', viewport: { width: 430, height: 932 } },
+  'large-text': { locale: 'en-GB', viewport: { width: 360, height: 780 }, fontScale: 1.3 },
+};
 
-const screenshotProjects = Object.entries(LOCALES).flatMap(([language, locale]) =>
-  VIEWPORTS.map((viewport) => ({
-    name: `${language}-${viewport.width}`,
-    testDir: 'e2e/screenshots',
-    use: { locale, viewport, deviceScaleFactor: 2 },
-  })),
-);
+const screenshotProjects = Object.entries(PHONES).map(([name, phone]) => ({
+  name,
+  testDir: 'e2e/screenshots',
+  use: { ...phone, deviceScaleFactor: 2 },
+}));
 
 module.exports = defineConfig({
   reporter: 'list',
@@ -20,8 +21,5 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   use: { hasTouch: true, actionTimeout: 20_000, screenshot: 'only-on-failure' },
-  projects: [
-    { name: 'flows', testDir: 'e2e/flows', use: { locale: LOCALES.en, viewport: VIEWPORTS[0] } },
-    ...screenshotProjects,
-  ],
+  projects: [{ name: 'flows', testDir: 'e2e/flows', use: PHONES['en-390'] }, ...screenshotProjects],
 });

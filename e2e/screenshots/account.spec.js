@@ -1,3 +1,5 @@
+import { CLOUD_RIDGE_ID } from '../support/campsites';
+import { findPost } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -46,6 +48,42 @@ test('moderator with a long nickname, offline', async ({
   await captureScreenshot('account-moderator-offline');
 });
 
+test('suspended member', async ({ page, api, t, createMember, captureScreenshot }) => {
+  const { user } = await createMember({ page, nickname: 'loud_speaker' });
+  const moderator = await createMember({ nickname: 'night_ranger', role: 'moderator' });
+  await moderator.api.put(`/moderation/suspensions/${user.id}`);
+  await page.goto('/my');
+  await expect(page.getByText(t('account.profile.suspendedTitle'))).toBeVisible();
+  await captureScreenshot('account-suspended');
+
+  const { id: postId } = await findPost(api, 'windy ridge');
+  const pathsByName = { chat: `/campsites/${CLOUD_RIDGE_ID}/chat`, post: `/posts/${postId}` };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await page.goto(path);
+    await expect(page.getByText(t('errors.account_suspended'))).toBeVisible();
+    await captureScreenshot(`account-suspended-${name}`);
+  }
+  await page.goto('/community');
+  await clickButton(page, t('community.write'));
+  await captureScreenshot('account-suspended-compose');
+  await moderator.api.delete(`/moderation/suspensions/${user.id}`);
+});
+
+test('expired session', async ({ page, t, createMember, captureScreenshot }) => {
+  const { api } = await createMember({ page, nickname: 'long_absent' });
+  await api.delete('/auth/session');
+  await page.goto('/my');
+  await expect(page.getByText(t('signIn.reasons.expired'))).toBeVisible();
+  await captureScreenshot('account-session-expired');
+});
+
+test('unreadable storage', async ({ page, t, captureScreenshot }) => {
+  await page.addInitScript(() => localStorage.setItem('pitchlight.checklists', '{'));
+  await page.goto('/');
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await captureScreenshot('account-crash');
+});
+
 test.describe('member', () => {
   test.beforeEach(async ({ page, createMember }) => {
     await createMember({ page, nickname: 'emberlight' });
@@ -71,6 +109,17 @@ test.describe('member', () => {
     await clickButton(page, t('account.signOut.confirmation.confirm'));
     await expect(page.getByText(t('account.signOut.failure.title'))).toBeVisible();
     await captureScreenshot('account-sign-out-failed');
+  });
+
+  test('sign-out with an unsynced checklist', async ({ page, t, captureScreenshot }) => {
+    await failRequests(page, /^\/checklists\//);
+    await clickButton(page, t('account.activity.Checklists'));
+    await clickButton(page, t('checklists.new'));
+    await clickButton(page, t('checklists.create'));
+    await clickButton(page, t('common.back'));
+    await clickButton(page, t('common.back'));
+    await clickButton(page, t('account.signOut.action'));
+    await captureScreenshot('account-sign-out-unsynced');
   });
 
   test('deletion', async ({ page, t, captureScreenshot }) => {

@@ -88,6 +88,30 @@ test('chat with long and unread messages', async ({
   await captureScreenshot('chat-unread');
 });
 
+test('chat with a deleted author and a failed older page', async ({
+  page,
+  t,
+  serverUrl,
+  createMember,
+  captureScreenshot,
+}) => {
+  const room = { serverUrl, createMember, campsiteId: getSeededCampsiteId(13) };
+  const texts = Array.from({ length: 60 }, (_value, index) => `Pitch ${index + 1} is free.`);
+  await fillChatRoom({ ...room, nicknamePrefix: 'gate_office', texts });
+  const author = await createMember({ nickname: 'chat_leaver' });
+  await sendChatMessages({ ...room, token: author.token, texts: ['The tap by the gate works.'] });
+  await author.api.delete('/me');
+  await openLiveRoom(page, t, 13);
+  await captureScreenshot('chat-deleted-user');
+
+  await failRequests(page, MESSAGES_PATH);
+  await expect(async () => {
+    await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = 0));
+    await expect(page.getByText(t('chat.history.retry'))).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await captureScreenshot('chat-older-failed');
+});
+
 test('empty, loading and failed chat', async ({ page, t, createMember, captureScreenshot }) => {
   await createMember({ nickname: 'chat_newcomer', page });
   await openLiveRoom(page, t, 4);

@@ -138,6 +138,15 @@ test('error', async ({ page, captureMap }) => {
   await captureMap('error');
 });
 
+test('error with a stored campsite', async ({ page, t, captureMap }) => {
+  await page.goto(CLOUD_RIDGE_PATH);
+  await expect(page.getByText(t('weather.attribution.notice'))).toBeAttached();
+  await failRequests(page, /^\/map\//);
+  await page.goto('/map');
+  await expect(page.getByText(t('map.markers.storedOnly'))).toBeVisible();
+  await captureMap('stored');
+});
+
 test('empty catalogue', async ({ page, replaceResponse, captureMap }) => {
   await replaceResponse('/map/markers', () => ({ items: [] }));
   await page.goto('/map');

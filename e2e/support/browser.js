@@ -24,6 +24,14 @@ export async function emulateSafeAreas(page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/**
+ * NetInfo prefers `navigator.connection`, whose change event Chromium does not always send for
+ * `setOffline`. Without it, NetInfo listens to the `online` and `offline` events.
+ */
+export async function disableConnectionApi(page) {
+  await page.addInitScript(() => delete Navigator.prototype.connection);
+}
+
 /** Stores `session` as the preview does after a sign-in. Call it before opening the app. */
 export async function storeSession(page, session) {
   await page.goto('/metadata.json');

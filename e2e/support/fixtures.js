@@ -2,7 +2,8 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { resources } from '../../src/locales/resources';
 import { createApiClient } from './apiClient';
-import { emulateSafeAreas, getLaunchOptions, storeSession } from './browser';
+import { disableConnectionApi, emulateSafeAreas, getLaunchOptions, storeSession } from './browser';
+import { emulateFontScale } from './fontScale';
 import { startDevServer, startPreviewServer } from './servers';
 
 const ANIMATION_DURATION_MS = 600;
@@ -29,11 +30,15 @@ export const test = baseTest.extend({
   ],
   baseURL: ({ previewUrl }, provideValue) => provideValue(previewUrl),
 
+  fontScale: [1, { option: true }],
+
   /** Fails the test on an uncaught error in the app. */
-  page: async ({ page }, provideValue) => {
+  page: async ({ page, fontScale }, provideValue) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await emulateSafeAreas(page);
+    await disableConnectionApi(page);
+    if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
     await provideValue(page);
     expect(pageErrors).toEqual([]);
   },
