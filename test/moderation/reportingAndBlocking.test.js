@@ -38,6 +38,14 @@ describe('report sheet', () => {
     expect(listRequests('post', '/reports')[0].body.reason).toBe('spam');
   });
 
+  test('starts empty when it is opened again', async () => {
+    await pressControl('Close');
+
+    await chooseMessageAction('Selling my pitch', 'Report');
+
+    expect(screen.getByRole('radio', { name: 'Something else' })).not.toBeChecked();
+  });
+
   test('keeps the input when the request fails', async () => {
     mockServer.onPost('/reports').networkError();
 
