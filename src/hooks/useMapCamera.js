@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,12 +51,16 @@ export function useMapCamera(mapRef) {
       mapRef.current.animateToRegion(targetRegion, duration);
     },
 
-    /** Pans south, if need be, until the visible `position` is between the toolbar and the sheet. */
+    /** Pans north or south, if need be, until `position` is between the toolbar and the sheet. */
     showAboveSheet(position) {
       const clearance = Math.max((mapSize.height - SHEET_HEIGHT - topY) / 2, MIN_MARKER_CLEARANCE);
-      const screenY = topY + clearance;
-      const { latitude } = createRegion({ position, zoom, mapSize, screenY });
-      if (latitude >= region.latitude) return;
+      const getLatitude = (screenY) => createRegion({ position, zoom, mapSize, screenY }).latitude;
+      const latitude = clamp(
+        region.latitude,
+        getLatitude(topY + MIN_MARKER_CLEARANCE),
+        getLatitude(topY + clearance),
+      );
+      if (latitude === region.latitude) return;
       const center = { latitude, longitude: region.longitude };
       mapRef.current.animateCamera({ center }, { duration });
     },

@@ -75,15 +75,6 @@ export default function MapScreen() {
         />
         {!mapItems.selection && (
           <>
-            <OfflineBanner
-              savedAt={forecast?.fetchedAt}
-              style={[mapStyles.floatingPanel, styles.offlineBanner]}
-            />
-            <MarkerStatus
-              mapMarkers={mapMarkers}
-              hasFilters={filterCount > 0}
-              onClearFilters={() => setFilters(EMPTY_FILTERS)}
-            />
             <View style={[mapStyles.touchTransparent, layout.fill]} />
             <View style={[mapStyles.touchTransparent, styles.buttonRow]}>
               {forecast && (
@@ -96,6 +87,15 @@ export default function MapScreen() {
               )}
               <CameraButtons camera={camera} location={location} />
             </View>
+            <OfflineBanner
+              savedAt={forecast?.fetchedAt}
+              style={[mapStyles.floatingPanel, styles.offlineBanner]}
+            />
+            <MarkerStatus
+              mapMarkers={mapMarkers}
+              hasFilters={filterCount > 0}
+              onClearFilters={() => setFilters(EMPTY_FILTERS)}
+            />
             {location.problem && (
               <MapLocationNotice problem={location.problem} onDismiss={location.dismissProblem} />
             )}

@@ -40,7 +40,8 @@ test('pans south when the sheet would cover the marker', async () => {
   expect(center.latitude).toBeLessThan(34.5);
 });
 
-test('does not pan when the marker is above the sheet', async () => {
+test('does not pan when the marker is between the toolbar and the sheet', async () => {
+  mockMapServer({ markers: [{ ...GANGWON_MARKER, lat: 37.3 }] });
   await renderMap();
 
   await pressControl(/^Campsite/);

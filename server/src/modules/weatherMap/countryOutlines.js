@@ -8,8 +8,8 @@ import { getTilePixel, isTileInBounds } from './tileGeometry.js';
 const COUNTRY_NAMES = ['South Korea', 'North Korea', 'Japan', 'China'];
 /** At a higher zoom, outlines at 1:10 million visibly differ from the base map's coast. */
 const MAX_OUTLINE_ZOOM = 8;
-const LINE_RADIUS = 0.9;
-const LINE_OPACITY = 0.8;
+const LINE_RADIUS = 1.15;
+const LINE_OPACITY = 0.85;
 
 /** Returns the outer `ring` of each of the region's Natural Earth polygons, with its `bounds`. */
 const loadOutlines = once(() => {
