@@ -20,6 +20,7 @@
       }
       /* The rules below make the browser draw text and inputs as a phone does. */
       * {
+        min-width: 0;
         font-synthesis: none;
         scrollbar-width: none;
         word-break: keep-all;

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -131,6 +132,20 @@ test('incomplete and unusual campsites', async ({ page, api, t, captureScreensho
   await page.getByRole('tab', { name: t('campsite.tabs.reviews') }).click();
   await scrollTo(page.getByText(t('campsite.reviews.emptyTitle')));
   await captureScreenshot('campsites-detail-reviews-empty');
+});
+
+test('an imported campsite', async ({ page, api, t, captureScreenshot }) => {
+  test.skip(!process.env.CAMPSITE_FILE, 'CAMPSITE_FILE is not set');
+  const { items } = await api.get('/campsites', { params: { query: '국립공원', limit: 30 } });
+  const campsites = await Promise.all(items.map(({ id }) => api.get(`/campsites/${id}`)));
+  const { id } = maxBy(campsites, 'description.length');
+  await page.goto(`/campsites/${id}`);
+  await expect(page.getByText(t('weather.attribution.notice'))).toBeAttached();
+  await captureScreenshot('campsites-imported');
+  await pressButton(page, t('campsite.about.readMore'));
+  await captureScreenshot('campsites-imported-about');
+  await scrollTo(page.getByText(t('campsite.dataCredit')).last());
+  await captureScreenshot('campsites-imported-end');
 });
 
 test('the in-app browser', async ({ page, api, t, captureScreenshot }) => {

@@ -25,8 +25,8 @@ function CampsiteSections({ campsite }) {
   return (
     <>
       {campsite.isClosed && <ClosedNotice closedUntil={campsite.closedUntil} />}
-      <CampsiteVacancyAlerts campsite={campsite} />
       <AmenityList amenities={campsite.amenities} />
+      <CampsiteVacancyAlerts campsite={campsite} />
       <ListCard>
         <OpeningAlertRow campsite={campsite} />
         <ListRow

@@ -30,7 +30,7 @@ export default function EmptyState({
       <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'} align="center">
         {title}
       </AppText>
-      <AppText color={colors.secondaryText} align="center">
+      <AppText color={colors.secondaryText} align="center" style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
+  message: { maxWidth: 290 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 });

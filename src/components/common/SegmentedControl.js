@@ -44,6 +44,7 @@ export default function SegmentedControl({ segments, selectedValue, onSelect, st
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -52,9 +53,9 @@ const styles = StyleSheet.create({
   touchTarget: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 60,
+    minWidth: 56,
     minHeight: MIN_TOUCH_SIZE,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   segment: {
     flexGrow: 1,
@@ -62,9 +63,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    padding: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     overflow: 'hidden',
   },
-  label: { flexShrink: 1, lineHeight: 16 },
+  label: { flexShrink: 1, lineHeight: 16, letterSpacing: -0.3 },
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useComments } from '../../hooks/useComments';
+import { useMember } from '../../hooks/useMember';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { isReplyToReply } from '../../utils/commentThreads';
 import CommentListFooter from './CommentListFooter';
@@ -16,6 +17,8 @@ export default function CommentList({
   onRefresh,
   ...listProps
 }) {
+  const member = useMember();
+  const canReply = !post.hidden && !member?.isSuspended;
   const listRef = useRef(null);
   const [menu, setMenu] = useState(null);
   const { comments, targetIndex, isComplete, error, refetch, retryRequest, loadNextPage } =
@@ -36,7 +39,7 @@ export default function CommentList({
         isByPostAuthor={comment.author !== null && comment.author.id === post.author?.id}
         isHighlighted={comment.id === highlightedCommentId}
         mentionedAuthor={isReplyToReply(comment, comments) ? comment.parentAuthor : null}
-        onReply={post.hidden ? null : onReply}
+        onReply={canReply ? onReply : null}
         onOpenMenu={openMenu}
       />
     );
