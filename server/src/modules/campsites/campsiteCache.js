@@ -1,21 +1,21 @@
 import { compact } from 'lodash-es';
 import { createAsyncCache } from '../../utils/asyncCache.js';
 import * as campsiteQueries from './campsiteQueries.js';
-import { sortSearchRows } from './campsiteSearch.js';
+import { createSearchIndex } from './searchIndex.js';
 
 /**
  * Keeps campsite rows in memory. Each read checks the catalogue's version, so a write by any
  * process is visible at once.
  */
 export function createCampsiteCache(database) {
-  const searchRowCache = createAsyncCache({ max: 1 });
+  const searchIndexCache = createAsyncCache({ max: 1 });
   const rowMapCache = createAsyncCache({ max: 1 });
 
   return {
-    async listSearchRows() {
+    async getSearchIndex() {
       const version = await campsiteQueries.getCatalogueVersion(database);
-      return searchRowCache.getValue(version, async () =>
-        sortSearchRows(await campsiteQueries.listSearchRows(database)),
+      return searchIndexCache.getValue(version, async () =>
+        createSearchIndex(await campsiteQueries.listSearchRows(database)),
       );
     },
 

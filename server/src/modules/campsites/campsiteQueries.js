@@ -33,8 +33,11 @@ export function listCampsiteLocations(database) {
     .orderBy('id');
 }
 
+/** Rows that are allocated in the order in which a search scans them are faster to read. */
 export function listSearchRows(database) {
-  return database('campsites').select(...SUMMARY_COLUMNS, 'sourceId', 'searchText', 'sortName');
+  return database('campsites')
+    .select(...SUMMARY_COLUMNS, 'sourceId', 'searchText', 'sortName')
+    .orderBy('sortName');
 }
 
 export async function getCatalogueVersion(database) {

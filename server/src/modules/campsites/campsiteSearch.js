@@ -1,4 +1,4 @@
-import { compact, dropWhile, map, sortBy } from 'lodash-es';
+import { compact, dropWhile, map } from 'lodash-es';
 import { createPage, decodeCursor } from '../../database/pagination.js';
 import { ApiError } from '../../errors.js';
 import { parseSearchTerms } from './searchText.js';
@@ -24,17 +24,23 @@ function getDistanceKm(origin, destination) {
   return Math.sqrt(eastDegrees ** 2 + northDegrees ** 2) * KM_PER_LATITUDE_DEGREE;
 }
 
-function filterRows(rows, parameters) {
+function listMatchingRows(searchIndex, parameters) {
   const { query = '', region, isOutdoor, locationTypes, floorTypes, amenities = [] } = parameters;
+  const terms = parseSearchTerms(query);
+  // Several types combine with OR, so only a single one is required of every match.
+  const requiredTypes = [locationTypes, floorTypes].filter((types) => types?.length === 1).flat();
+  const attributes = compact([region, ...requiredTypes, ...amenities]);
+  const candidateRows = searchIndex.listCandidateRows({ attributes, terms });
+
   const predicates = compact([
     region && ((row) => row.region === region),
     isOutdoor !== undefined && ((row) => row.isOutdoor === isOutdoor),
     locationTypes && ((row) => locationTypes.some((type) => row.locationTypes.includes(type))),
     floorTypes && ((row) => floorTypes.some((type) => row.floorTypes.includes(type))),
     ...amenities.map((amenity) => (row) => row.amenities.includes(amenity)),
-    ...parseSearchTerms(query).map((term) => (row) => row.searchText.includes(term)),
+    ...terms.map((term) => (row) => row.searchText.includes(term)),
   ]);
-  return predicates.reduce((matchingRows, predicate) => matchingRows.filter(predicate), rows);
+  return predicates.reduce((rows, predicate) => rows.filter(predicate), candidateRows);
 }
 
 /** A sort key is `[sortName, id]` or `[distanceKm, id]`. */
@@ -56,31 +62,30 @@ function getPageByDistance(rows, { cursor, limit }, position) {
   const getSortKey = (row) => [getDistanceKm(position, row), row.id];
   const cursorKey = decodeCursor(cursor, ['number', 'id']);
   const nearestEntries = [];
+  let maxDistanceKm = Infinity;
   for (const row of rows) {
+    // The difference in latitude alone rules out most rows.
+    if (Math.abs(row.lat - position.lat) * KM_PER_LATITUDE_DEGREE > maxDistanceKm) continue;
     const sortKey = getSortKey(row);
     if (cursorKey && !isOrderedBefore(cursorKey, sortKey)) continue;
-    if (nearestEntries.length > limit) {
-      if (isOrderedBefore(nearestEntries[limit].sortKey, sortKey)) continue;
-      nearestEntries.pop();
-    }
+
     const index = nearestEntries.findLastIndex((entry) => isOrderedBefore(entry.sortKey, sortKey));
     nearestEntries.splice(index + 1, 0, { row, sortKey });
+    if (nearestEntries.length > limit + 1) {
+      nearestEntries.pop();
+      [maxDistanceKm] = nearestEntries[limit].sortKey;
+    }
   }
   return createPage(map(nearestEntries, 'row'), limit, getSortKey);
 }
 
-/** Returns `rows` in the order that searchCampsiteRows expects, whatever the database's collation. */
-export function sortSearchRows(rows) {
-  return sortBy(rows, 'sortName', 'id');
-}
-
 /**
- * Applies the parameters of `GET /campsites` to `rows`.
+ * Applies the parameters of `GET /campsites` to the rows of `searchIndex`.
  * Returns a page of `{ row, distanceKm }` with `totalCount`.
  */
-export function searchCampsiteRows(rows, parameters) {
+export function searchCampsiteRows(searchIndex, parameters) {
   const position = parsePosition(parameters);
-  const matchingRows = filterRows(rows, parameters);
+  const matchingRows = listMatchingRows(searchIndex, parameters);
   const { items, nextCursor } =
     position && parameters.sort !== 'name'
       ? getPageByDistance(matchingRows, parameters, position)

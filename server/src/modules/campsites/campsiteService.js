@@ -31,7 +31,7 @@ export function createCampsiteService({ database, clock }) {
     },
 
     async searchCampsites(parameters) {
-      const page = searchCampsiteRows(await campsiteCache.listSearchRows(), parameters);
+      const page = searchCampsiteRows(await campsiteCache.getSearchIndex(), parameters);
       const currentDate = getCurrentDate();
       return {
         ...page,
