@@ -1,8 +1,8 @@
 import { MAP_LAYERS } from '../../server/src/modules/weatherMap/mapLayers';
 import { RAIN_SCALE, WIND_SCALE } from '../../src/utils/weatherScales';
 
-function formatHexColor({ red, green, blue }) {
-  const hexChannels = [red, green, blue].map((channel) => channel.toString(16).padStart(2, '0'));
+function formatHexColor(channels) {
+  const hexChannels = channels.map((channel) => channel.toString(16).padStart(2, '0'));
   return `#${hexChannels.join('').toUpperCase()}`;
 }
 
@@ -11,11 +11,9 @@ test.each([
   ['gust', WIND_SCALE],
   ['rain', RAIN_SCALE],
 ])("the %s legend has the colours of the server's tiles", (layer, legendStops) => {
-  const { getColor } = MAP_LAYERS[layer];
-
-  const tileStops = legendStops.map(({ value }) => ({
+  const tileStops = MAP_LAYERS[layer].colorScale.stops.map(([value, red, green, blue]) => ({
     value,
-    color: formatHexColor(getColor(value)),
+    color: formatHexColor([red, green, blue]),
   }));
 
   expect(tileStops).toEqual(legendStops);

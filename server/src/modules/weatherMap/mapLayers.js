@@ -1,6 +1,3 @@
-/** Finer steps are invisible, and shorten the runs of equal pixels that PNG compresses. */
-const PALETTE_STEPS_PER_UNIT = { wind: 8, rain: 40 };
-
 // A stop is [value, red, green, blue, alpha]. The app's weatherScales.js has the same colours.
 const WIND_STOPS = [
   [0, 0x27, 0x40, 0x8b, 1],
@@ -19,32 +16,12 @@ const RAIN_STOPS = [
   [20, 0xd9, 0x5b, 0xc8, 1],
 ];
 
-function interpolateStops(stops, value) {
-  const upperIndex = stops.findIndex(([stopValue], index) => index > 0 && stopValue >= value);
-  const [lowerValue, ...lowerChannels] = stops[upperIndex - 1];
-  const [upperValue, ...upperChannels] = stops[upperIndex];
-  const fraction = (value - lowerValue) / (upperValue - lowerValue);
-  const [red, green, blue, alpha] = lowerChannels.map(
-    (channel, index) => channel + (upperChannels[index] - channel) * fraction,
-  );
-  return { red, green, blue, alpha };
-}
-
-/** Returns `getColor(value)`, a table lookup. A value outside `stops` takes the nearest stop. */
-function createPalette(stops, stepsPerUnit) {
-  const [maxValue] = stops.at(-1);
-  const maxIndex = maxValue * stepsPerUnit;
-  const colors = Array.from({ length: maxIndex + 1 }, (_value, index) =>
-    interpolateStops(stops, index / stepsPerUnit),
-  );
-  return (value) => colors[Math.min(Math.max(Math.round(value * stepsPerUnit), 0), maxIndex)];
-}
-
-const getWindColor = createPalette(WIND_STOPS, PALETTE_STEPS_PER_UNIT.wind);
-const getRainColor = createPalette(RAIN_STOPS, PALETTE_STEPS_PER_UNIT.rain);
+// Finer steps are invisible, and shorten the runs of equal pixels that PNG compresses.
+const WIND_SCALE = { stops: WIND_STOPS, stepsPerUnit: 8 };
+const RAIN_SCALE = { stops: RAIN_STOPS, stepsPerUnit: 40 };
 
 export const MAP_LAYERS = {
-  wind: { fieldName: 'windSpeed', getColor: getWindColor, hasStreaks: true },
-  gust: { fieldName: 'windGust', getColor: getWindColor, hasStreaks: true },
-  rain: { fieldName: 'precipMm', getColor: getRainColor, hasStreaks: false },
+  wind: { fieldName: 'windSpeed', colorScale: WIND_SCALE, hasStreaks: true },
+  gust: { fieldName: 'windGust', colorScale: WIND_SCALE, hasStreaks: true },
+  rain: { fieldName: 'precipMm', colorScale: RAIN_SCALE, hasStreaks: false },
 };

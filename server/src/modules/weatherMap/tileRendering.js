@@ -1,11 +1,11 @@
-import { clamp, once, times } from 'lodash-es';
+import { clamp, once } from 'lodash-es';
 import sharp from 'sharp';
 import { getOutlineMask } from './countryOutlines.js';
 import { MAP_LAYERS } from './mapLayers.js';
-import { createMask } from './opacityMask.js';
+import { createPalette } from './palette.js';
 import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
-import { applyKernel, createColumnKernel, GRID_BOUNDS, interpolateRow } from './weatherGrid.js';
-import { drawWindStreaks } from './windStreaks.js';
+import { createRowSampler, GRID_BOUNDS } from './weatherGrid.js';
+import { createStreakMask } from './windStreaks.js';
 
 const CHANNEL_COUNT = 4;
 const PIXEL_COUNT = TILE_SIZE * TILE_SIZE;
@@ -26,24 +26,40 @@ function getEdgeOpacity(degrees, min, max, fadeDegrees) {
   return fraction * fraction * (3 - 2 * fraction);
 }
 
-function listPixelColumns({ z, x }) {
-  return times(TILE_SIZE, (pixelX) => {
-    const lng = getPixelLng(x * TILE_SIZE + pixelX + 0.5, z);
-    return {
-      kernel: createColumnKernel(lng),
-      edgeOpacity: getEdgeOpacity(lng, GRID_BOUNDS.west, GRID_BOUNDS.east, EDGE_FADE_DEGREES.lng),
-    };
-  });
+/** `rowPixels` and `palette.colors` hold one RGBA pixel in each 32-bit element. */
+function drawColorRow(rowPixels, values, { colors, stepsPerUnit }) {
+  const maxIndex = colors.length - 1;
+  for (let x = 0; x < values.length; x += 1) {
+    if (Number.isNaN(values[x])) continue;
+    const index = Math.trunc(values[x] * stepsPerUnit + 0.5);
+    rowPixels[x] = colors[index <= 0 ? 0 : Math.min(index, maxIndex)];
+  }
 }
 
-/** Composites `greyLevel` with `alpha`, both from 0 to 255, over the pixel at `offset`. */
-function blendGrey(pixels, offset, greyLevel, alpha) {
-  if (alpha === 0) return;
-  const totalAlpha = alpha + pixels[offset + 3] * (1 - alpha / 255);
-  for (let index = offset; index < offset + 3; index += 1) {
-    pixels[index] += ((greyLevel - pixels[index]) * alpha) / totalAlpha;
+/** Composites `greyLevel` over `pixels`, with the opacities in `mask`. */
+function drawMask(pixels, mask, greyLevel) {
+  for (let pixelIndex = 0; pixelIndex < mask.length; pixelIndex += 1) {
+    const alpha = mask[pixelIndex];
+    if (alpha === 0) continue;
+    const offset = pixelIndex * CHANNEL_COUNT;
+    const totalAlpha = alpha + pixels[offset + 3] * (1 - alpha / 255);
+    for (let index = offset; index < offset + 3; index += 1) {
+      pixels[index] += ((greyLevel - pixels[index]) * alpha) / totalAlpha;
+    }
+    pixels[offset + 3] = totalAlpha;
   }
-  pixels[offset + 3] = totalAlpha;
+}
+
+function fadeGridEdges(pixels, lats, lngs) {
+  const { south, north, west, east } = GRID_BOUNDS;
+  const columnOpacities = lngs.map((lng) => getEdgeOpacity(lng, west, east, EDGE_FADE_DEGREES.lng));
+  lats.forEach((lat, y) => {
+    const rowOpacity = getEdgeOpacity(lat, south, north, EDGE_FADE_DEGREES.lat);
+    for (let x = 0; x < columnOpacities.length; x += 1) {
+      const opacity = rowOpacity * columnOpacities[x];
+      if (opacity < 1) pixels[(y * TILE_SIZE + x) * CHANNEL_COUNT + 3] *= opacity;
+    }
+  });
 }
 
 function encodePng(pixels) {
@@ -56,45 +72,25 @@ export const renderEmptyTile = once(() =>
   encodePng(new Uint8ClampedArray(PIXEL_COUNT * CHANNEL_COUNT)),
 );
 
-/** Resolves to a PNG of `layer`. A pixel without a value is transparent. */
+/** Resolves to a PNG of `layer`. A pixel without a value has no colour. */
 export function renderTile(fields, layer, tile) {
-  const { fieldName, getColor, hasStreaks } = MAP_LAYERS[layer];
-  const outlineMask = getOutlineMask(tile);
-  const streakMask = createMask();
-  if (hasStreaks) drawWindStreaks(streakMask, fields, tile);
+  const { fieldName, colorScale, hasStreaks } = MAP_LAYERS[layer];
+  const lats = new Float64Array(TILE_SIZE).map((_value, y) =>
+    getPixelLat(tile.y * TILE_SIZE + y + 0.5, tile.z),
+  );
+  const lngs = new Float64Array(TILE_SIZE).map((_value, x) =>
+    getPixelLng(tile.x * TILE_SIZE + x + 0.5, tile.z),
+  );
+  const sampleRow = createRowSampler(fields[fieldName], lngs);
+  const palette = createPalette(colorScale, getZoomOpacity(tile.z));
 
   const pixels = new Uint8ClampedArray(PIXEL_COUNT * CHANNEL_COUNT);
-  const columns = listPixelColumns(tile);
-  const zoomOpacity = getZoomOpacity(tile.z);
-
-  for (let pixelY = 0; pixelY < TILE_SIZE; pixelY += 1) {
-    const lat = getPixelLat(tile.y * TILE_SIZE + pixelY + 0.5, tile.z);
-    const rowValues = interpolateRow(fields[fieldName], lat);
-    const rowEdgeOpacity = getEdgeOpacity(
-      lat,
-      GRID_BOUNDS.south,
-      GRID_BOUNDS.north,
-      EDGE_FADE_DEGREES.lat,
-    );
-
-    for (let pixelX = 0; pixelX < TILE_SIZE; pixelX += 1) {
-      const { kernel, edgeOpacity } = columns[pixelX];
-      const value = applyKernel(kernel, rowValues);
-      if (Number.isNaN(value)) continue;
-
-      const pixelIndex = pixelY * TILE_SIZE + pixelX;
-      const offset = pixelIndex * CHANNEL_COUNT;
-      const { red, green, blue, alpha } = getColor(value);
-      const opacity = edgeOpacity * rowEdgeOpacity;
-      pixels[offset] = red;
-      pixels[offset + 1] = green;
-      pixels[offset + 2] = blue;
-      pixels[offset + 3] = 255 * alpha * zoomOpacity * opacity;
-      if (outlineMask[pixelIndex])
-        blendGrey(pixels, offset, BLACK, outlineMask[pixelIndex] * opacity);
-      if (streakMask[pixelIndex])
-        blendGrey(pixels, offset, WHITE, streakMask[pixelIndex] * opacity);
-    }
-  }
+  lats.forEach((lat, y) => {
+    const rowPixels = new Int32Array(pixels.buffer, y * TILE_SIZE * CHANNEL_COUNT, TILE_SIZE);
+    drawColorRow(rowPixels, sampleRow(lat), palette);
+  });
+  drawMask(pixels, getOutlineMask(tile), BLACK);
+  if (hasStreaks) drawMask(pixels, createStreakMask(fields, tile), WHITE);
+  fadeGridEdges(pixels, lats, lngs);
   return encodePng(pixels);
 }

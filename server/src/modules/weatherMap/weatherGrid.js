@@ -1,4 +1,4 @@
-import { times } from 'lodash-es';
+import { memoize, times } from 'lodash-es';
 import { HOUR_MS } from '../weather/forecastConversion.js';
 
 export const GRID_BOUNDS = { south: 32, north: 39.5, west: 124.5, east: 131 };
@@ -40,12 +40,12 @@ function createRowKernel(lat) {
   return createKernel((lat - GRID_BOUNDS.south) / SPACING_DEGREES, ROW_COUNT);
 }
 
-export function createColumnKernel(lng) {
+function createColumnKernel(lng) {
   return createKernel((lng - GRID_BOUNDS.west) / SPACING_DEGREES, COLUMN_COUNT);
 }
 
 /** Interpolates the sequence whose element `index` is `values[offset + index * stride]`. */
-export function applyKernel({ indexes, weights }, values, offset = 0, stride = 1) {
+function applyKernel({ indexes, weights }, values, offset, stride) {
   return (
     weights[0] * values[offset + indexes[0] * stride] +
     weights[1] * values[offset + indexes[1] * stride] +
@@ -54,12 +54,29 @@ export function applyKernel({ indexes, weights }, values, offset = 0, stride = 1
   );
 }
 
-/** Returns the value of `field` at `lat` in each grid column. */
-export function interpolateRow(field, lat) {
-  const rowKernel = createRowKernel(lat);
-  return new Float64Array(COLUMN_COUNT).map((_value, columnIndex) =>
-    applyKernel(rowKernel, field, columnIndex, COLUMN_COUNT),
+/**
+ * Returns `sampleRow(lat)`, which gives the values of `field` at `lat` and each of `lngs`. Every
+ * call overwrites the array that the previous one returned.
+ */
+export function createRowSampler(field, lngs) {
+  const columnKernels = Array.from(lngs, createColumnKernel);
+  const sampleGridRow = memoize(
+    (rowIndex) =>
+      new Float64Array(
+        columnKernels.map((kernel) => applyKernel(kernel, field, rowIndex * COLUMN_COUNT, 1)),
+      ),
   );
+  const values = new Float64Array(lngs.length);
+
+  return function sampleRow(lat) {
+    const { indexes, weights } = createRowKernel(lat);
+    const [row0, row1, row2, row3] = indexes.map((rowIndex) => sampleGridRow(rowIndex));
+    const [weight0, weight1, weight2, weight3] = weights;
+    for (let x = 0; x < values.length; x += 1) {
+      values[x] = weight0 * row0[x] + weight1 * row1[x] + weight2 * row2[x] + weight3 * row3[x];
+    }
+    return values;
+  };
 }
 
 /** Returns NaN outside the grid and next to a grid point whose value is NaN. */

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { range } from 'lodash-es';
-import { drawDisc } from './opacityMask.js';
+import { createMask, drawDisc } from './opacityMask.js';
 import { getPixelLat, getPixelLng, TILE_SIZE } from './tileGeometry.js';
 import { sampleField } from './weatherGrid.js';
 
@@ -41,10 +41,11 @@ function traceStreak(fields, cellX, cellY, z) {
 }
 
 /**
- * Draws the tile's streaks into `mask`. A streak thickens downwind. It depends only on its cell of
+ * Returns the mask of a tile's streaks. A streak thickens downwind. It depends only on its cell of
  * a worldwide lattice, so it continues in the next tile.
  */
-export function drawWindStreaks(mask, fields, { z, x, y }) {
+export function createStreakMask(fields, { z, x, y }) {
+  const mask = createMask();
   const listCellIndexes = (tileIndex) =>
     range(
       Math.floor((tileIndex * TILE_SIZE - MAX_LENGTH - HEAD_RADIUS) / CELL_SIZE),
@@ -62,4 +63,5 @@ export function drawWindStreaks(mask, fields, { z, x, y }) {
       });
     }
   }
+  return mask;
 }
