@@ -1,4 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { cleanEnv, email, host, num, port, str, url } from 'envalid';
+
+/** Compression, image encoding and often PostgreSQL need cores too. */
+const DEFAULT_PROCESS_COUNT = availableParallelism() >= 4 ? 2 : 1;
 
 /** Validates the environment and exits with a list of the invalid variables. */
 export function readConfig(environment = process.env) {
@@ -6,6 +10,7 @@ export function readConfig(environment = process.env) {
     DATABASE_URL: str({ desc: 'PostgreSQL address, such as postgres://user:password@host/name' }),
     HOST: host({ default: '0.0.0.0' }),
     PORT: port({ default: 4000 }),
+    PROCESS_COUNT: num({ default: DEFAULT_PROCESS_COUNT }),
     LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
     TRUSTED_PROXY_COUNT: num({ default: 0 }),
     WRITE_REQUESTS_PER_MINUTE: num({ default: 240 }),
@@ -26,6 +31,7 @@ export function readConfig(environment = process.env) {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
+    processCount: variables.PROCESS_COUNT,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     writeRequestsPerMinute: variables.WRITE_REQUESTS_PER_MINUTE,

@@ -16,8 +16,10 @@ export async function findFreePort() {
 
 /** Runs the production entry point on loopback with only `environment`, and waits until it serves. */
 export async function startProductionProcess(environment) {
+  const env = { HOST: '127.0.0.1', PORT: await findFreePort(), PROCESS_COUNT: 1, ...environment };
+  const serverProcessIds = [];
   const childProcess = spawn(process.execPath, [ENTRY_POINT_PATH], {
-    env: { HOST: '127.0.0.1', PORT: await findFreePort(), ...environment },
+    env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const url = await new Promise((resolve, reject) => {
@@ -25,8 +27,11 @@ export async function startProductionProcess(environment) {
       reject(new Error(`The server exited with ${exitCode}`)),
     );
     createInterface(childProcess.stdout).on('line', (line) => {
-      if (line.includes('"server started"')) resolve(JSON.parse(line).url);
+      if (!line.includes('"server started"')) return;
+      const logEntry = JSON.parse(line);
+      serverProcessIds.push(logEntry.pid);
+      if (serverProcessIds.length === env.PROCESS_COUNT) resolve(logEntry.url);
     });
   });
-  return { url, childProcess };
+  return { url, childProcess, serverProcessIds };
 }

@@ -10,8 +10,11 @@ import { requestAsGuest, setUpTestServer, testServer } from '../support/testServ
 
 setUpTestServer();
 
-async function startEntryPoint() {
-  const server = await startProductionProcess({ DATABASE_URL: testServer.config.databaseUrl });
+async function startEntryPoint(processCount = 1) {
+  const server = await startProductionProcess({
+    DATABASE_URL: testServer.config.databaseUrl,
+    PROCESS_COUNT: processCount,
+  });
   onTestFinished(() => server.childProcess.kill('SIGKILL'));
   return server;
 }
@@ -34,13 +37,32 @@ test('seeds no campsite', async () => {
   expect(response.body.totalCount).toBe(0);
 });
 
-test('exits with code 0 on SIGTERM', async () => {
-  const { childProcess } = await startEntryPoint();
+test.each([1, 2])('exits with code 0 on SIGTERM when PROCESS_COUNT is %d', async (processCount) => {
+  const { childProcess } = await startEntryPoint(processCount);
 
   childProcess.kill('SIGTERM');
 
   const [exitCode] = await once(childProcess, 'exit');
   expect(exitCode).toBe(0);
+});
+
+test('exits with code 0 when all its processes receive SIGTERM', async () => {
+  const { childProcess, serverProcessIds } = await startEntryPoint(2);
+
+  for (const processId of [...serverProcessIds, childProcess.pid])
+    process.kill(processId, 'SIGTERM');
+
+  const [exitCode] = await once(childProcess, 'exit');
+  expect(exitCode).toBe(0);
+});
+
+test('exits with code 1 when one of its processes is killed', async () => {
+  const { childProcess, serverProcessIds } = await startEntryPoint(2);
+
+  process.kill(serverProcessIds[0], 'SIGKILL');
+
+  const [exitCode] = await once(childProcess, 'exit');
+  expect(exitCode).toBe(1);
 });
 
 test('prints one line that names DATABASE_URL when the database is unreachable', async () => {
