@@ -31,12 +31,12 @@ export default function MapAttribution({ style }) {
     <>
       <ScalePressable onPress={() => setIsSheetOpen(true)} style={[styles.button, style]}>
         <View style={styles.notices}>
-          <View style={styles.notice}>
+          <View style={styles.row}>
             <ProviderLogo url={WINDY_LOGO_URL} />
-            <AppText {...textProps}>{t('weather.attribution.notice')}</AppText>
-          </View>
-          <View style={styles.notice}>
             <ProviderLogo url={MAPBOX_LOGO_URL} />
+          </View>
+          <AppText {...textProps}>{t('weather.attribution.notice')}</AppText>
+          <View style={styles.row}>
             <AppText {...textProps}>
               {t('map.attribution.mapbox')} {t('map.attribution.openStreetMap')}
             </AppText>
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     backgroundColor: colors.floatingBackground,
   },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexGrow: 1, fontSize: 10, lineHeight: 13 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  text: { fontSize: 10, lineHeight: 13 },
 });
