@@ -26,6 +26,10 @@
         word-break: keep-all;
         text-rendering: geometricPrecision;
       }
+      /* A browser scrolls an `overflow: hidden` element to a focused child, which shifts a sheet. */
+      [aria-modal] > div {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;

@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { searchCampsiteRows } from '../../src/modules/campsites/campsiteSearch.js';
 import { createSearchIndex } from '../../src/modules/campsites/searchIndex.js';
 
-const RUN_OPTIONS = { seed: 20270514 };
+fc.configureGlobal({ seed: 20270514 });
+
 const POSITION = { lat: 36, lng: 128 };
 
 // Small value ranges make matches and equal distances frequent.
@@ -41,7 +42,7 @@ test('a text search finds the rows that contain the text, by name', () => {
 
     expect(map(matches, 'row')).toEqual(sortBy(expectedRows, 'sortName', 'id'));
   });
-  fc.assert(property, RUN_OPTIONS);
+  fc.assert(property);
 });
 
 test('the pages of a search by distance hold every row once, nearest first', () => {
@@ -52,5 +53,5 @@ test('the pages of a search by distance hold every row once, nearest first', () 
 
     expect(matches).toEqual(sortBy(matchesByName, 'distanceKm', 'row.id'));
   });
-  fc.assert(property, RUN_OPTIONS);
+  fc.assert(property);
 });
