@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAuthentication } from './middleware/authentication.js';
@@ -9,6 +8,7 @@ import { createRequestLogging } from './middleware/requestLogging.js';
 import { parseRequest } from './middleware/requestParsing.js';
 import { createWriteRateLimit } from './middleware/writeRateLimit.js';
 import { createApiRouter } from './routes.js';
+import { sendCompressedJson } from './utils/compressedJson.js';
 
 /**
  * Creates the REST API. An entry point can pass `createExtraRouter` for routes outside the
@@ -20,12 +20,12 @@ export function createApp(services) {
   app.set('trust proxy', config.trustedProxyCount);
   // Express would hash every body. The routes that support revalidation set their own ETag.
   app.disable('etag');
+  app.response.json = sendCompressedJson;
 
   app.use(createRequestLogging(services));
   if (createExtraRouter) app.use(createExtraRouter(services));
   // Photos and tiles are public, so any origin may embed them.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(compression());
   app.use(disableCaching);
   app.use(createAuthentication(services));
   app.use(createWriteRateLimit(services));

@@ -2,7 +2,7 @@ import cluster from 'node:cluster';
 
 /** Only the primary acts on these, because a terminal or systemd sends them to every process. */
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
-const CHILD_STOP_SIGNAL = 'SIGQUIT';
+export const CHILD_STOP_SIGNAL = 'SIGQUIT';
 
 /**
  * Runs the entry point again in `processCount` child processes, which share its port. When one

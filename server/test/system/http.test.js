@@ -12,6 +12,7 @@ import {
   startTestServer,
   testServer,
 } from '../support/testServer.js';
+import { createTestCampsite } from '../support/campsiteFactories.js';
 import { createTestMember } from '../support/userFactories.js';
 
 setUpTestServer();
@@ -133,4 +134,19 @@ test('logs a request without its token or query string', async () => {
   await vi.waitUntil(() => logLines.join().includes('"path":"/me"'));
   expect(logLines.join()).not.toContain(member.token);
   expect(logLines.join()).not.toContain('37.51234');
+});
+
+test.each([
+  ['gzip, deflate, br', 'gzip'],
+  ['identity', undefined],
+])('sends a large body for Accept-Encoding %s', async (acceptedEncodings, expectedEncoding) => {
+  const description = '숲속 캠핑장. '.repeat(200).trim();
+  const campsite = await createTestCampsite({ description });
+
+  const response = await requestAsGuest()
+    .get(`/campsites/${campsite.id}`)
+    .set('Accept-Encoding', acceptedEncodings);
+
+  expect(response.get('Content-Encoding')).toBe(expectedEncoding);
+  expect(response.body.description).toBe(description);
 });

@@ -1,3 +1,6 @@
+import { prepareQuery } from '../../database/preparedQueries.js';
+import { USER_COLUMNS } from '../users/userResources.js';
+
 export async function insertSession(database, session) {
   await database('sessions').insert(session);
 }
@@ -8,7 +11,8 @@ export function findSessionUser(database, tokenHash, currentTime) {
     .join('users', 'users.id', 'sessions.userId')
     .where({ tokenHash, deletedAt: null })
     .where('expiresAt', '>', currentTime)
-    .first('users.*', { sessionId: 'sessions.id', sessionExpiresAt: 'expiresAt' });
+    .first(...USER_COLUMNS, { sessionId: 'sessions.id', sessionExpiresAt: 'expiresAt' })
+    .modify(prepareQuery);
 }
 
 export async function updateSessionExpiry(database, sessionId, expiresAt) {

@@ -1,4 +1,5 @@
 import { isUndefined, omitBy } from 'lodash-es';
+import { prepareQuery } from '../../database/preparedQueries.js';
 import { IS_AUTHOR_BLOCKED, selectPostSummaries } from './postQueries.js';
 import { createTsquery } from './postSearch.js';
 
@@ -26,7 +27,9 @@ function selectNewestFirst(database, viewerId) {
 
 /** Returns summaries with their `sequenceNumber`. `page` is `{ after, limit }`; `after` is a sort key. */
 export function listLatestPosts(database, filters, page) {
-  return selectNewestFirst(database, filters.viewerId).modify(applyLatestPage, filters, page);
+  return selectNewestFirst(database, filters.viewerId)
+    .modify(applyLatestPage, filters, page)
+    .modify(prepareQuery);
 }
 
 /**
@@ -47,7 +50,8 @@ export function searchLatestPosts(database, filters, page) {
   const olderIds = selectIds()
     .whereRaw('sequence_number + 0 < ?', [scanEnd])
     .orderByRaw('sequence_number + 0 desc');
-  // PostgreSQL runs the second query only when the first does not fill the page.
+  // PostgreSQL runs the second query only when the first does not fill the page. The statement is
+  // not prepared, because the best plan depends on the words.
   return selectNewestFirst(database, filters.viewerId).whereRaw('id in (? union all ? limit ?)', [
     recentIds,
     olderIds,
@@ -84,5 +88,6 @@ export function listPopularPosts(database, filters, { periodStart, rankedAt, aft
   return selectPostSummaries(database, filters.viewerId)
     .select('score', 'sequenceNumber')
     .join(ranking.as('ranking'), 'ranking.id', 'posts.id')
-    .orderByRaw('score desc, sequence_number desc');
+    .orderByRaw('score desc, sequence_number desc')
+    .modify(prepareQuery);
 }

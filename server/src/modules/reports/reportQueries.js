@@ -1,4 +1,5 @@
 import { acquireTransactionLock } from '../../database/locks.js';
+import { prepareQuery } from '../../database/preparedQueries.js';
 import { createAuthorSubquery } from '../../database/subqueries.js';
 
 const REPORTED_AUTHOR_SUBQUERY = `(
@@ -49,7 +50,8 @@ export function listCases(database, { status, sortKey, limit }) {
     .orderBy('statusChangedAt', order)
     .orderBy('id', order)
     .limit(limit);
-  return sortKey ? query.whereRaw(`(status_changed_at, id) ${operator} (?, ?)`, sortKey) : query;
+  if (sortKey) query.whereRaw(`(status_changed_at, id) ${operator} (?, ?)`, sortKey);
+  return prepareQuery(query);
 }
 
 export async function countOpenCases(database) {

@@ -1,3 +1,16 @@
+/** The columns that toUser reads. */
+export const USER_COLUMNS = [
+  'id',
+  'nickname',
+  'role',
+  'rulesAcceptedAt',
+  'suspendedAt',
+  'vacancyAlertsOn',
+  'openingAlertsOn',
+  'nightAlertsOn',
+  'createdAt',
+].map((name) => `users.${name}`);
+
 export function toUser(row) {
   return {
     id: row.id,
