@@ -26,6 +26,9 @@
         word-break: keep-all;
         text-rendering: geometricPrecision;
       }
+      :where([dir='auto']) {
+        flex-shrink: 0;
+      }
       /* A browser scrolls an `overflow: hidden` element to a focused child, which shifts a sheet. */
       [aria-modal] > div {
         overflow: clip !important;
