@@ -91,6 +91,6 @@ export const hourlyColumnStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   selectedRow: { backgroundColor: applyOpacity(colors.accent, 0.08) },
-  gustValue: { minWidth: 32, flexShrink: 0 },
+  gustValue: { minWidth: 32 },
   warning: { paddingHorizontal: 6, paddingVertical: 3 },
 });
